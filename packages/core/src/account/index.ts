@@ -1,0 +1,3 @@
+export * from './credentials';
+export * from './entitlements';
+export * from './user';

@@ -1,0 +1,7 @@
+export * from './AppError';
+export * from './callable';
+export * from './language';
+export * from './ownedRecord';
+export * from './palette';
+export * from './text';
+export * from './time';

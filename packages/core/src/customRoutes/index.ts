@@ -1,0 +1,2 @@
+export * from './buildCustomRoute';
+export * from './customRoute';

@@ -1,0 +1,2 @@
+export * from './encouragement';
+export * from './followInvite';

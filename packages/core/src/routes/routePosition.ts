@@ -1,0 +1,12 @@
+import { minBy } from 'es-toolkit';
+import { measureDistanceM, type Coordinates } from '../geometry';
+import type { Route, Stage, Village } from './route';
+
+/** Returns the stage being walked at `kmAlong`. A stage boundary belongs to the later stage. */
+export function findStageAtKm(route: Route, kmAlong: number): Stage | null {
+  return route.stages.find((stage) => kmAlong < stage.endKm) ?? route.stages.at(-1) ?? null;
+}
+
+export function findNearestVillage(route: Route, position: Coordinates): Village | null {
+  return minBy(route.villages, ({ lon, lat }) => measureDistanceM(position, [lon, lat])) ?? null;
+}

@@ -1,0 +1,3 @@
+export * from './stageLog';
+export * from './walk';
+export * from './walkTotals';

@@ -1,0 +1,45 @@
+import * as z from 'zod';
+import {
+  createTextSchema,
+  idSchema,
+  localDateSchema,
+  ownedRecordSchema,
+  timestampSchema,
+} from '../common';
+
+export const MAX_LOCATION_NAME_LENGTH = 120;
+export const locationNameSchema = createTextSchema(1, MAX_LOCATION_NAME_LENGTH);
+
+const walkProgressSchema = z.object({
+  /** Last known position on the route, rounded with `roundSharedKm`. */
+  kmAlong: z.number().nonnegative(),
+  /** Time of the GPS fix that gave `kmAlong`. */
+  recordedAt: timestampSchema,
+});
+
+const openStageSchema = z.object({
+  /** Id of the stage log that this stage becomes when it ends. */
+  id: idSchema,
+  date: localDateSchema,
+  km: z.number().nonnegative(),
+});
+
+export const walkSchema = ownedRecordSchema.extend({
+  routeId: idSchema,
+  status: z.enum(['planned', 'active', 'paused', 'finished']),
+  startName: locationNameSchema,
+  endName: locationNameSchema,
+  startKm: z.number().nonnegative(),
+  endKm: z.number().nonnegative(),
+  createdAt: timestampSchema,
+  startedAt: timestampSchema.nullable(),
+  /** Date of day 1. */
+  startDate: localDateSchema.nullable(),
+  finishedAt: timestampSchema.nullable(),
+  finishDate: localDateSchema.nullable(),
+  /** IANA time zone of the walker's phone. */
+  timeZone: z.string().max(64),
+  progress: walkProgressSchema.nullable(),
+  openStage: openStageSchema.nullable(),
+});
+export type Walk = z.infer<typeof walkSchema>;
