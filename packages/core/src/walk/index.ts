@@ -1,3 +1,4 @@
+export * from '../tracking';
 export * from './stageLog';
 export * from './walk';
 export * from './walkTotals';

@@ -1,0 +1,2 @@
+export * from './locationFix';
+export * from './trackEncoding';

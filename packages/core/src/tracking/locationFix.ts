@@ -1,0 +1,29 @@
+import * as z from 'zod';
+import { latitudeSchema, longitudeSchema, type Coordinates } from '../geometry';
+
+export const locationFixSchema = z.object({
+  lon: longitudeSchema,
+  lat: latitudeSchema,
+  /** Milliseconds since the Unix epoch. iOS reports fractions of a millisecond. */
+  timestamp: z.number().nonnegative(),
+  /** Radius of horizontal uncertainty. */
+  accuracyM: z.number().nonnegative(),
+  altitudeM: z.number().nullable(),
+});
+export type LocationFix = z.infer<typeof locationFixSchema>;
+
+export interface TrackPoint extends LocationFix {
+  /** True for the first point of a track and the first after a ride, a pause or a jump. */
+  isSegmentStart: boolean;
+}
+
+/** Returns one line for each continuously walked section of a track. */
+export function splitTrackSegments(points: readonly TrackPoint[]): Coordinates[][] {
+  const segments: Coordinates[][] = [];
+  for (const { lon, lat, isSegmentStart } of points) {
+    const segment = segments.at(-1);
+    if (segment && !isSegmentStart) segment.push([lon, lat]);
+    else segments.push([[lon, lat]]);
+  }
+  return segments;
+}
