@@ -1,2 +1,3 @@
 export * from './locationFix';
 export * from './trackEncoding';
+export * from './tracker';
