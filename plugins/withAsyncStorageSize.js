@@ -1,0 +1,18 @@
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+
+/**
+ * Raises AsyncStorage's total size limit on Android, whose default of 6 MB is too small for the
+ * tracks of a whole Camino.
+ *
+ * @type {import('expo/config-plugins').ConfigPlugin<{ sizeMb: number }>}
+ */
+module.exports = function withAsyncStorageSize(config, { sizeMb }) {
+  return withGradleProperties(config, (gradleConfig) => {
+    gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(sizeMb),
+    );
+    return gradleConfig;
+  });
+};
