@@ -1,2 +1,3 @@
+export * from './hostels';
 export * from './route';
 export * from './routePosition';
