@@ -1,9 +1,9 @@
 import {
   addFixes,
   createTracker,
-  EARTH_RADIUS_M,
   finishTracker,
   HOUR_MS,
+  METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
   SECOND_MS,
   splitTrackSegments,
@@ -13,7 +13,6 @@ import {
   type TrackPoint,
 } from '@vieira/core';
 
-const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 const SARRIA: Coordinates = [-7.4143, 42.7776];
 export const FIRST_FIX_TIMESTAMP = Date.UTC(2026, 4, 12, 6);
 

@@ -75,7 +75,9 @@ function recordFix(previous: Recording, fix: LocationFix, emitPoint: EmitPoint):
     return { ...recording, segment: extendSegment(segment, fix, emitPoint), candidate: null };
   }
 
-  const candidate = extendCandidate(recording.candidate, fix);
+  const candidate = recording.candidate
+    ? extendCandidate(recording.candidate, fix)
+    : { origin: fix, jumpCount: segment ? 1 : 0, fixes: [fix] };
   return isCandidateConfirmed(candidate)
     ? { ...closeSegment(recording), segment: buildSegment(candidate, emitPoint) }
     : { ...recording, candidate };
@@ -92,6 +94,9 @@ export function recordFixes(
 
 /** Ends the open segment at its last fix. The next fix starts a new segment. */
 export function flushRecording(recording: Recording, emitPoint: EmitPoint): Recording {
-  const segment = recording.segment && flushSegmentPath(recording.segment, emitPoint);
-  return closeSegment({ ...recording, segment });
+  const { candidate } = recording;
+  // A candidate without a jump is an interval that ended before its confirmation time.
+  const segment =
+    candidate?.jumpCount === 0 ? buildSegment(candidate, emitPoint) : recording.segment;
+  return closeSegment({ ...recording, segment: segment && flushSegmentPath(segment, emitPoint) });
 }

@@ -5,6 +5,8 @@ import { locationFixSchema, type LocationFix } from './locationFix';
 
 const STOP_WINDOW_MS = MINUTE_MS;
 const SAMPLE_INTERVAL_MS = 10 * SECOND_MS;
+/** Whatever the accuracy, a window that is wider than this holds a walker at 3 km/h or more. */
+const MAX_WINDOW_RADIUS_M = 25;
 const MIN_DEPARTURE_RADIUS_M = 22;
 const DEPARTURE_ACCURACY_FACTOR = 2.5;
 /** One fix outside the departure radius can be a reflection; a departure lasts. */
@@ -51,7 +53,10 @@ function detectStop({ samples }: Moving, fix: LocationFix): Motion {
   const isWindowFull = recentCount < samples.length;
   const windowSamples = [...samples.slice(-(recentCount + 1)), fix];
   const center = getCentroid(windowSamples);
-  return isWindowFull && windowSamples.every((sample) => isAtStop(center, sample))
+  const isStationary = windowSamples.every(
+    (sample) => isAtStop(center, sample) && measureStepM(center, sample) <= MAX_WINDOW_RADIUS_M,
+  );
+  return isWindowFull && isStationary
     ? createStop(center, windowSamples.length)
     : { status: 'moving', samples: windowSamples };
 }
