@@ -9,8 +9,8 @@ const DEFAULT_CONTENT_DIRECTORY = path.resolve(PROJECT_DIRECTORY, '../shared/dat
  * `CONTENT_DIRECTORY` is resolved against the project directory.
  */
 export function findContentDirectory(): string | null {
-  const configuredPath = process.env.CONTENT_DIRECTORY;
-  if (!configuredPath) {
+  const configuredPath: unknown = process.env.CONTENT_DIRECTORY;
+  if (typeof configuredPath !== 'string' || configuredPath === '') {
     return existsSync(DEFAULT_CONTENT_DIRECTORY) ? DEFAULT_CONTENT_DIRECTORY : null;
   }
 
