@@ -4,7 +4,7 @@ import { assertGpxSize } from '@vieira/core';
 
 async function readGpxFile(fileArgument: string): Promise<Uint8Array> {
   // npm runs scripts in the package root and passes the caller's directory in INIT_CWD.
-  const filePath = path.resolve(process.env.INIT_CWD ?? '', fileArgument);
+  const filePath = path.resolve(String(process.env.INIT_CWD ?? ''), fileArgument);
   assertGpxSize((await stat(filePath)).size);
   return readFile(filePath);
 }

@@ -1,23 +1,26 @@
-import { decode } from '@mapbox/polyline';
-import { measureDistanceM, type Coordinates, type RouteLine } from '../geometry';
-import type { Route, Stage } from '../routes';
+import type { RouteLine } from '../geometry';
+import type { Route, Stage, Village } from '../routes';
 import type { CustomRoute } from './customRoute';
+import { decodePath } from './encodedPath';
+import { buildRouteLine, getPathPoint } from './pathPoints';
 
 /** Expands a stored custom route to the shape of a catalog route. */
 export function buildCustomRoute(customRoute: CustomRoute): Route {
   const { id, name, startName } = customRoute;
-  const line: RouteLine = [];
+  const stageLines: RouteLine[] = [];
   const stages: Stage[] = [];
-  let kmAlong = 0;
+  const villages: Village[] = [];
 
   for (const [index, stage] of customRoute.stages.entries()) {
-    const startKm = kmAlong;
-    let previous: Coordinates | null = null;
-    for (const [lat, lon] of decode(stage.line)) {
-      if (previous) kmAlong += measureDistanceM(previous, [lon, lat]) / 1000;
-      line.push([lon, lat, kmAlong, null]);
-      previous = [lon, lat];
-    }
+    const points = decodePath(stage);
+    const end = getPathPoint(points, -1);
+    const hasElevation = end.elevationM !== null;
+    const km = end.distanceM / 1000;
+    const startKm = stages.at(-1)?.endKm ?? 0;
+    const endKm = startKm + km;
+
+    stageLines.push(buildRouteLine(points, startKm));
+    villages.push({ name: stage.endName, lon: end.lon, lat: end.lat, kmAlong: endKm });
     stages.push({
       id: `${id}-${index + 1}`,
       routeId: id,
@@ -25,11 +28,12 @@ export function buildCustomRoute(customRoute: CustomRoute): Route {
       startName: stages.at(-1)?.endName ?? startName,
       endName: stage.endName,
       startKm,
-      endKm: kmAlong,
-      km: kmAlong - startKm,
-      ascentM: null,
-      descentM: null,
+      endKm,
+      km,
+      ascentM: hasElevation ? Math.round(end.ascentM) : null,
+      descentM: hasElevation ? Math.round(end.descentM) : null,
       sparseNote: null,
+      warnings: [],
     });
   }
 
@@ -38,14 +42,16 @@ export function buildCustomRoute(customRoute: CustomRoute): Route {
     name: { en: name, es: name, it: name, de: name },
     startName,
     endName: stages.at(-1)?.endName ?? startName,
-    totalKm: kmAlong,
+    totalKm: stages.at(-1)?.endKm ?? 0,
     stageCount: stages.length,
+    hostelCount: 0,
     productId: null,
     isCustom: true,
     lineAccuracy: 'approximate',
-    line,
+    guide: null,
+    line: stageLines.flat(),
     stages,
-    villages: [],
+    villages,
     hostels: [],
     amenities: [],
   };

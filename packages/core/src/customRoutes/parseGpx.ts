@@ -1,5 +1,6 @@
 import { SaxesParser } from 'saxes';
 import { normalizeText } from '../common';
+import { measureDistanceM } from '../geometry';
 import { decodeXml } from './decodeXml';
 import { assertGpxSize, createGpxRefusal, type GpxPoint } from './gpx';
 
@@ -31,6 +32,10 @@ const CHILD_ELEMENTS = new Map([
 ]);
 const SKIPPED_ELEMENT = '#skipped';
 const TIME_WITHOUT_ZONE = /T[\d:.]+$/;
+/** Devices write values beyond this range, such as -32768 or 1e25, for an unknown elevation. */
+const MIN_ELEVATION_M = -500;
+const MAX_ELEVATION_M = 9000;
+const MIN_LINE_EXTENT_M = 0.1;
 
 function removePrefix(qualifiedName: string): string {
   return qualifiedName.slice(qualifiedName.indexOf(':') + 1);
@@ -39,6 +44,12 @@ function removePrefix(qualifiedName: string): string {
 function parseDecimal(text = ''): number | null {
   const value = Number(text);
   return Number.isFinite(value) && text.trim() !== '' ? value : null;
+}
+
+function parseElevation(text: string): number | null {
+  const elevationM = parseDecimal(text);
+  if (elevationM === null) return null;
+  return elevationM >= MIN_ELEVATION_M && elevationM <= MAX_ELEVATION_M ? elevationM : null;
 }
 
 function parseTimestamp(text: string): number | null {
@@ -102,7 +113,7 @@ function readDocument(xml: string): GpxDocument {
   function closeElement(): void {
     const element = openElements.pop();
     if (element === 'ele' && point) {
-      point.elevationM = parseDecimal(text);
+      point.elevationM = parseElevation(text);
     } else if (element === 'time' && point) {
       point.timestamp = parseTimestamp(text);
     } else if (element === 'name') {
@@ -138,12 +149,16 @@ function readDocument(xml: string): GpxDocument {
 /** Returns whether `segment` has at least two different positions. */
 export function isLineSegment(segment: readonly GpxPoint[]): boolean {
   const [first] = segment;
-  return segment.some(({ lon, lat }) => lon !== first?.lon || lat !== first.lat);
+  if (!first) return false;
+  return segment.some(
+    ({ lon, lat }) => measureDistanceM([first.lon, first.lat], [lon, lat]) >= MIN_LINE_EXTENT_M,
+  );
 }
 
 /** Reads a GPX 1.0 or 1.1 file. Throws a refusal with one of `GPX_REFUSAL_REASONS`. */
 export function parseGpx(bytes: Uint8Array): ParsedGpx {
   assertGpxSize(bytes.length);
+  if (bytes.length === 0) throw createGpxRefusal('notGpx', 'Not a GPX file: the file is empty');
   const { name, tracks, routes } = readDocument(decodeXml(bytes));
   const source = [tracks, routes].find(({ segments }) => segments.some(isLineSegment));
   if (!source) {
@@ -153,7 +168,7 @@ export function parseGpx(bytes: Uint8Array): ParsedGpx {
     );
   }
   return {
-    name: source.name ?? name,
+    name: source.name ?? name ?? routes.name,
     segments: source.segments.filter((segment) => segment.length > 0),
   };
 }
