@@ -9,7 +9,7 @@ import { createStageWaypoints, EMPTY_ROUTE_DRAFT, type RouteDraft } from './rout
 import { simplifyPaths } from './simplifyPaths';
 
 /** An encoded point takes about 12 bytes and at most 40; a Firestore document holds 1 MiB. */
-const MAX_IMPORTED_POINT_COUNT = 15_000;
+export const MAX_IMPORTED_POINT_COUNT = 15_000;
 
 function measureSegment(segment: readonly GpxPoint[]): PathPoint[] {
   // Planners without terrain data write an elevation of 0 on every point.
