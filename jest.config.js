@@ -56,7 +56,6 @@ module.exports = {
       ...sharedOptions,
       displayName: 'emulator',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
-      setupFiles: ['<rootDir>/dev/adminEnvironment.ts'],
     },
   ],
 };

@@ -14,3 +14,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: createMeasure(60),
   };
 });
+
+// @exodus/bytes assumes a complete TextDecoder wherever Node's Buffer exists, but Expo's decodes
+// only UTF-8. Loading it without Buffer selects the code that it runs on a phone.
+const { Buffer: nodeBuffer } = globalThis;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/encoding.js');
+globalThis.Buffer = nodeBuffer;

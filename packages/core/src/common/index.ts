@@ -1,5 +1,6 @@
 export * from './AppError';
 export * from './callable';
+export * from './formatter';
 export * from './language';
 export * from './ownedRecord';
 export * from './palette';

@@ -24,6 +24,7 @@ export function createTextSchema(minLength: number, maxLength: number) {
   return z
     .string()
     .overwrite(normalizeText)
-    .refine((text) => countCharacters(text) >= minLength, minLength > 1 ? 'tooShort' : 'required')
+    .refine((text) => minLength === 0 || text !== '', { error: 'required', abort: true })
+    .refine((text) => countCharacters(text) >= minLength, 'tooShort')
     .refine((text) => countCharacters(text) <= maxLength, 'tooLong');
 }

@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit';
 import * as z from 'zod';
 import {
   createTextSchema,
@@ -43,3 +44,10 @@ export const walkSchema = ownedRecordSchema.extend({
   openStage: openStageSchema.nullable(),
 });
 export type Walk = z.infer<typeof walkSchema>;
+
+/** Returns the active walk, or else the most recently paused one. */
+export function findCurrentWalk(walks: readonly Walk[]): Walk | null {
+  const pausedWalks = walks.filter((walk) => walk.status === 'paused');
+  const activeWalk = walks.find((walk) => walk.status === 'active');
+  return activeWalk ?? maxBy(pausedWalks, (walk) => walk.updatedAt) ?? null;
+}

@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  displayNameSchema,
+  emailSchema,
+  MAX_DISPLAY_NAME_LENGTH,
+  newPasswordSchema,
+} from '@vieira/core';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { createAccount } from '../../controllers/session/passwordSignIn';
+import { useAuthAction } from '../../hooks/auth/useAuthAction';
+import { useRuntime } from '../../hooks/useRuntime';
+import { Button, Card, FormTextField } from '../Common';
+import { EmailField, PasswordField, SubmitButton } from './AuthFields';
+import type { AuthFormProps } from './authMode';
+
+const formSchema = z.object({
+  displayName: displayNameSchema,
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+
+export function SignUpForm({ initialEmail, onModeChange }: AuthFormProps) {
+  const { t } = useTranslation('auth');
+  const runtime = useRuntime();
+  const { control, handleSubmit, getValues } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { displayName: '', email: initialEmail, password: '' },
+  });
+  const submission = useAuthAction(handleSubmit((values) => createAccount(runtime, values)));
+
+  return (
+    <>
+      <Card>
+        <FormTextField
+          control={control}
+          name="displayName"
+          label={t('fields.displayName')}
+          hint={t('fields.displayNameHint')}
+          icon="person-outline"
+          autoComplete="given-name"
+          characterLimit={MAX_DISPLAY_NAME_LENGTH}
+        />
+        <EmailField control={control} name="email" />
+        <PasswordField isNew control={control} name="password" onSubmitEditing={submission.run} />
+        <SubmitButton label={t('signUp.action')} submission={submission} />
+      </Card>
+      <Button
+        variant="text"
+        label={t('signIn.link')}
+        onPress={() => onModeChange('signIn', getValues('email'))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { Row } from './Layout';
+
+interface StatRowProps {
+  stats: readonly { value: string; label: string }[];
+}
+
+/** Large figures over small labels. Wraps when they do not fit. */
+export function StatRow({ stats }: StatRowProps) {
+  return (
+    <Row align="flex-start" wrap>
+      {stats.map(({ value, label }) => (
+        <View key={label} accessible style={styles.stat}>
+          <AppText variant="heading">{value}</AppText>
+          <AppText variant="small" color="textMuted">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ stat: { flexGrow: 1 } });

@@ -1,0 +1,4 @@
+// SKELETON(photos)
+export function PhotoGrid(_props: { walkId: string }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+// SKELETON(map)
+import type { Place } from '@vieira/core';
+export function PlaceRow(_props: { place: Place }) {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SKELETON(photos)
+export function StampPassport(_props: { walkId: string }) {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SKELETON(trail)
+export function PostSheet(_props: { postId: string | null; onClose: () => void }) {
+  return null;
+}

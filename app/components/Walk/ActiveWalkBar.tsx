@@ -1,0 +1,4 @@
+// SKELETON(walk)
+export function ActiveWalkBar() {
+  return null;
+}

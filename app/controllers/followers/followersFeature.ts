@@ -1,0 +1,3 @@
+// SKELETON(follow)
+import type { Feature } from '../runtime/Runtime';
+export const followersFeature: Feature = {};

@@ -1,0 +1,3 @@
+// SKELETON(map)
+import type { Feature } from '../runtime/Runtime';
+export const offlineMapsFeature: Feature = {};

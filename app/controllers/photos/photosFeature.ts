@@ -1,0 +1,3 @@
+// SKELETON(photos)
+import type { Feature } from '../runtime/Runtime';
+export const photosFeature: Feature = {};

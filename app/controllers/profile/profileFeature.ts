@@ -1,0 +1,3 @@
+// SKELETON(profile)
+import type { Feature } from '../runtime/Runtime';
+export const profileFeature: Feature = {};

@@ -1,0 +1,21 @@
+import { connectionsFeature } from '../connections/connectionsFeature';
+import { followersFeature } from '../followers/followersFeature';
+import { offlineMapsFeature } from '../offlineMaps/offlineMapsFeature';
+import { photosFeature } from '../photos/photosFeature';
+import { profileFeature } from '../profile/profileFeature';
+import { syncFeature } from '../sync/syncFeature';
+import { trailFeature } from '../trail/trailFeature';
+import { walkFeature } from '../walk/walkFeature';
+import type { Feature } from './Runtime';
+
+/** Sessions start these in order. */
+export const FEATURES: readonly Feature[] = [
+  syncFeature,
+  walkFeature,
+  photosFeature,
+  followersFeature,
+  trailFeature,
+  connectionsFeature,
+  offlineMapsFeature,
+  profileFeature,
+];

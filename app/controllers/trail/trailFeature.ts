@@ -1,0 +1,3 @@
+// SKELETON(trail)
+import type { Feature } from '../runtime/Runtime';
+export const trailFeature: Feature = {};

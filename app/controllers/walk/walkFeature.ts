@@ -1,0 +1,3 @@
+// SKELETON(walk)
+import type { Feature } from '../runtime/Runtime';
+export const walkFeature: Feature = {};

@@ -1,0 +1,4 @@
+// SKELETON(trail)
+export function useUnreadConversationCount(): number {
+  return 0;
+}

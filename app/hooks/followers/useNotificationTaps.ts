@@ -1,0 +1,2 @@
+// SKELETON(follow)
+export function useNotificationTaps(): void {}

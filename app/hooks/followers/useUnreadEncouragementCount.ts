@@ -1,0 +1,4 @@
+// SKELETON(follow)
+export function useUnreadEncouragementCount(_walkId?: string): number {
+  return 0;
+}

@@ -1,0 +1,42 @@
+import type * as en from '../en';
+
+export const auth: typeof en.auth = {
+  defaultDisplayName: 'Pilger',
+  sessionEnded:
+    'Du wurdest abgemeldet. Melde dich erneut an; auf diesem Handy ist nichts verloren gegangen.',
+  signIn: {
+    action: 'Anmelden',
+    title: 'Willkommen',
+    intro:
+      'Melde dich an, um deinen Weg aufzuzeichnen, Tagebuch zu führen und deine Familie mitzunehmen.',
+    link: 'Zurück zur Anmeldung',
+  },
+  offline: 'Kein Empfang. Zum Anmelden brauchst du eine Verbindung.',
+  signUp: {
+    title: 'Neu bei Vieira',
+    intro: 'Deine Wanderungen sind privat. Niemand sieht, wo du bist, wenn du es nicht möchtest.',
+    action: 'Konto erstellen',
+    link: 'Neues Konto erstellen',
+  },
+  reset: {
+    title: 'Neues Passwort',
+    intro: 'Wir schicken dir einen Link, mit dem du ein neues Passwort wählst.',
+    action: 'Link senden',
+    link: 'Passwort vergessen?',
+    sent: 'Falls es zu {{email}} ein Konto gibt, ist der Link unterwegs.',
+  },
+  fields: {
+    email: 'E-Mail',
+    password: 'Passwort',
+    showPassword: 'Passwort anzeigen',
+    hidePassword: 'Passwort verbergen',
+    displayName: 'Dein Name',
+    displayNameHint: 'Das sehen deine Begleiter und andere Pilger. Der Vorname genügt.',
+  },
+  refusal: {
+    wrongCredentials: 'E-Mail und Passwort passen nicht zusammen.',
+    emailInUse: 'Zu dieser E-Mail gibt es schon ein Konto. Melde dich an.',
+    tooManyAttempts: 'Zu viele Versuche. Warte ein paar Minuten und versuche es erneut.',
+    accountDisabled: 'Dieses Konto wurde gesperrt.',
+  },
+};

@@ -1,0 +1,63 @@
+import type * as en from '../en';
+
+export const common: typeof en.common = {
+  tabs: {
+    Routes: 'Wege',
+    Map: 'Karte',
+    Trail: 'Unterwegs',
+    Journal: 'Tagebuch',
+    Profile: 'Profil',
+  },
+  tabWithUnread: '{{title}}, {{count}} ungelesen',
+  back: 'Zurück',
+  close: 'Schließen',
+  dismissSheet: 'Fenster ausblenden',
+  cancel: 'Abbrechen',
+  save: 'Speichern',
+  edit: 'Bearbeiten',
+  delete: 'Löschen',
+  done: 'Fertig',
+  more: 'Weitere Optionen',
+  retry: 'Erneut versuchen',
+  openSettings: 'Einstellungen öffnen',
+  copied: 'Kopiert',
+  loading: 'Wird geladen',
+  today: 'Heute',
+  fromTo: '{{from}} bis {{to}}',
+  discardQuestion: 'Schließen und deine Eingabe verwerfen?',
+  keepEditing: 'Weiterschreiben',
+  discard: 'Verwerfen',
+  mapFailed: 'Die Karte konnte nicht angezeigt werden.',
+  elevation: {
+    summary: 'Höhenprofil über {{distance}}, zwischen {{lowest}} und {{highest}}',
+    unavailable: 'Für diesen Weg gibt es keine Höhendaten.',
+  },
+  missing: {
+    title: 'Das gibt es nicht mehr',
+    message: 'Vielleicht wurde es hier oder auf einem anderen Handy gelöscht.',
+  },
+  crash: {
+    title: 'Etwas ist schiefgelaufen',
+    message: 'Deine Wanderung und dein Tagebuch sind auf diesem Handy sicher.',
+    startupMessage:
+      'Vieira konnte seine Daten nicht lesen. Gib Speicherplatz frei, schließe die App und öffne sie erneut.',
+  },
+  validation: {
+    required: 'Bitte ausfüllen.',
+    tooShort: 'Das ist etwas zu kurz.',
+    tooLong: 'Das ist zu lang. Bitte kürze es.',
+    invalidEmail: 'Gib eine Adresse wie name@example.com ein.',
+    weakPassword: 'Verwende mindestens 8 Zeichen.',
+    invalid: 'Bitte prüfe dieses Feld.',
+  },
+  failure: {
+    offline: 'Keine Verbindung. Versuche es erneut, sobald du Empfang hast.',
+    timeout: 'Das hat zu lange gedauert. Prüfe den Empfang und versuche es erneut.',
+    unavailable: 'Vieira ist nicht erreichbar. Prüfe den Empfang und versuche es erneut.',
+    unauthenticated: 'Bitte melde dich erneut an.',
+    denied: 'Dein Konto ist dazu nicht berechtigt.',
+    refused: 'Das wurde nicht angenommen. Prüfe es und versuche es erneut.',
+    storage: 'Speichern fehlgeschlagen. Gib Speicherplatz frei und versuche es erneut.',
+    unknown: 'Etwas ist schiefgelaufen. Bitte versuche es erneut.',
+  },
+};

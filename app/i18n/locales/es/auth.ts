@@ -1,0 +1,41 @@
+import type * as en from '../en';
+
+export const auth: typeof en.auth = {
+  defaultDisplayName: 'Peregrino',
+  sessionEnded:
+    'Se ha cerrado tu sesión. Vuelve a entrar para continuar; no se ha perdido nada en este teléfono.',
+  signIn: {
+    action: 'Iniciar sesión',
+    title: 'Buen Camino',
+    intro: 'Entra para registrar tu camino, llevar un diario y que tu familia te acompañe.',
+    link: 'Volver al inicio de sesión',
+  },
+  offline: 'Sin cobertura. Para entrar hace falta conexión.',
+  signUp: {
+    title: 'Únete a Vieira',
+    intro: 'Tus caminos son privados. Nadie ve dónde estás si tú no quieres.',
+    action: 'Crear cuenta',
+    link: 'Crear una cuenta',
+  },
+  reset: {
+    title: 'Nueva contraseña',
+    intro: 'Te enviaremos un enlace para elegir una contraseña nueva.',
+    action: 'Enviar enlace',
+    link: '¿Has olvidado la contraseña?',
+    sent: 'Si {{email}} tiene una cuenta, el enlace está en camino.',
+  },
+  fields: {
+    email: 'Correo electrónico',
+    password: 'Contraseña',
+    showPassword: 'Mostrar contraseña',
+    hidePassword: 'Ocultar contraseña',
+    displayName: 'Tu nombre',
+    displayNameHint: 'Lo verán tus seguidores y otros peregrinos. Basta con el nombre.',
+  },
+  refusal: {
+    wrongCredentials: 'El correo y la contraseña no coinciden.',
+    emailInUse: 'Este correo ya tiene una cuenta. Inicia sesión.',
+    tooManyAttempts: 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
+    accountDisabled: 'Esta cuenta está suspendida.',
+  },
+};

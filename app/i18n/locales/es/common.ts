@@ -1,0 +1,63 @@
+import type * as en from '../en';
+
+export const common: typeof en.common = {
+  tabs: {
+    Routes: 'Caminos',
+    Map: 'Mapa',
+    Trail: 'En ruta',
+    Journal: 'Diario',
+    Profile: 'Perfil',
+  },
+  tabWithUnread: '{{title}}, {{count}} sin leer',
+  back: 'Atrás',
+  close: 'Cerrar',
+  dismissSheet: 'Ocultar panel',
+  cancel: 'Cancelar',
+  save: 'Guardar',
+  edit: 'Editar',
+  delete: 'Eliminar',
+  done: 'Listo',
+  more: 'Más opciones',
+  retry: 'Reintentar',
+  openSettings: 'Abrir ajustes',
+  copied: 'Copiado',
+  loading: 'Cargando',
+  today: 'Hoy',
+  fromTo: 'De {{from}} a {{to}}',
+  discardQuestion: '¿Cerrar y perder lo que has escrito?',
+  keepEditing: 'Seguir editando',
+  discard: 'Descartar',
+  mapFailed: 'No se ha podido mostrar el mapa.',
+  elevation: {
+    summary: 'Perfil de {{distance}}, entre {{lowest}} y {{highest}} de altitud',
+    unavailable: 'Esta ruta no tiene datos de altitud.',
+  },
+  missing: {
+    title: 'Esto ya no está aquí',
+    message: 'Puede que se haya eliminado, aquí o en otro teléfono.',
+  },
+  crash: {
+    title: 'Algo ha salido mal',
+    message: 'Tu camino y tu diario están a salvo en este teléfono.',
+    startupMessage:
+      'Vieira no ha podido leer sus datos. Libera espacio en el teléfono, cierra la app y vuelve a abrirla.',
+  },
+  validation: {
+    required: 'Rellena este campo.',
+    tooShort: 'Es demasiado corto.',
+    tooLong: 'Es demasiado largo. Acórtalo un poco.',
+    invalidEmail: 'Escribe una dirección como nombre@example.com.',
+    weakPassword: 'Usa al menos 8 caracteres.',
+    invalid: 'Revisa este campo.',
+  },
+  failure: {
+    offline: 'Sin conexión. Inténtalo cuando tengas cobertura.',
+    timeout: 'Ha tardado demasiado. Revisa la cobertura e inténtalo de nuevo.',
+    unavailable: 'No se puede conectar con Vieira. Revisa la cobertura e inténtalo de nuevo.',
+    unauthenticated: 'Vuelve a iniciar sesión.',
+    denied: 'Tu cuenta no tiene permiso para hacerlo.',
+    refused: 'No se ha podido aceptar. Revísalo e inténtalo de nuevo.',
+    storage: 'No se ha podido guardar. Libera espacio en el teléfono e inténtalo de nuevo.',
+    unknown: 'Algo ha salido mal. Inténtalo de nuevo.',
+  },
+};

@@ -1,0 +1,15 @@
+export { auth } from './auth';
+export { builder } from './builder';
+export { common } from './common';
+export { connections } from './connections';
+export { followers } from './followers';
+export { journal } from './journal';
+export { map } from './map';
+export { offlineMaps } from './offlineMaps';
+export { photos } from './photos';
+export { profile } from './profile';
+export { purchases } from './purchases';
+export { routes } from './routes';
+export { stamps } from './stamps';
+export { trail } from './trail';
+export { walk } from './walk';

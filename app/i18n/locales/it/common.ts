@@ -1,0 +1,63 @@
+import type * as en from '../en';
+
+export const common: typeof en.common = {
+  tabs: {
+    Routes: 'Cammini',
+    Map: 'Mappa',
+    Trail: 'Sentiero',
+    Journal: 'Diario',
+    Profile: 'Profilo',
+  },
+  tabWithUnread: '{{title}}, {{count}} da leggere',
+  back: 'Indietro',
+  close: 'Chiudi',
+  dismissSheet: 'Nascondi pannello',
+  cancel: 'Annulla',
+  save: 'Salva',
+  edit: 'Modifica',
+  delete: 'Elimina',
+  done: 'Fatto',
+  more: 'Altre opzioni',
+  retry: 'Riprova',
+  openSettings: 'Apri impostazioni',
+  copied: 'Copiato',
+  loading: 'Caricamento',
+  today: 'Oggi',
+  fromTo: 'Da {{from}} a {{to}}',
+  discardQuestion: 'Chiudere e perdere ciò che hai scritto?',
+  keepEditing: 'Continua a scrivere',
+  discard: 'Scarta',
+  mapFailed: 'Impossibile mostrare la mappa.',
+  elevation: {
+    summary: 'Profilo altimetrico di {{distance}}, tra {{lowest}} e {{highest}}',
+    unavailable: 'Questo percorso non ha dati altimetrici.',
+  },
+  missing: {
+    title: 'Non è più qui',
+    message: 'Potrebbe essere stato eliminato, qui o su un altro telefono.',
+  },
+  crash: {
+    title: 'Qualcosa è andato storto',
+    message: 'Il tuo cammino e il diario sono al sicuro su questo telefono.',
+    startupMessage:
+      'Vieira non riesce a leggere i suoi dati. Libera spazio sul telefono, poi chiudi e riapri l’app.',
+  },
+  validation: {
+    required: 'Compila questo campo.',
+    tooShort: 'È un po’ troppo corto.',
+    tooLong: 'È troppo lungo. Accorcialo un po’.',
+    invalidEmail: 'Inserisci un indirizzo come nome@example.com.',
+    weakPassword: 'Usa almeno 8 caratteri.',
+    invalid: 'Controlla questo campo.',
+  },
+  failure: {
+    offline: 'Nessuna connessione. Riprova quando c’è campo.',
+    timeout: 'Ci è voluto troppo. Controlla il segnale e riprova.',
+    unavailable: 'Vieira non è raggiungibile. Controlla il segnale e riprova.',
+    unauthenticated: 'Accedi di nuovo.',
+    denied: 'Il tuo account non può farlo.',
+    refused: 'Non è stato accettato. Controlla e riprova.',
+    storage: 'Impossibile salvare. Libera spazio sul telefono e riprova.',
+    unknown: 'Qualcosa è andato storto. Riprova.',
+  },
+};

@@ -1,0 +1,5 @@
+// SKELETON(guide)
+import { Screen, ScreenHeader } from '../components/Common';
+export function StageDetailScreen() {
+  return <Screen header={<ScreenHeader title="StageDetail" dismissal="back" />}>{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+// SKELETON(walk)
+import { Screen, ScreenHeader } from '../components/Common';
+export function StageSummaryScreen() {
+  return <Screen header={<ScreenHeader title="StageSummary" dismissal="back" />}>{null}</Screen>;
+}

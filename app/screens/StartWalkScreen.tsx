@@ -1,0 +1,5 @@
+// SKELETON(walk)
+import { Screen, ScreenHeader } from '../components/Common';
+export function StartWalkScreen() {
+  return <Screen header={<ScreenHeader title="StartWalk" dismissal="back" />}>{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+// SKELETON(profile)
+import type { Billing } from './Billing';
+export function createUnavailableBilling(): Billing {
+  return {};
+}

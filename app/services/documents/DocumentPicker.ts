@@ -1,0 +1,2 @@
+// SKELETON(journal)
+export type DocumentPicker = object;

@@ -1,0 +1,5 @@
+// SKELETON(journal)
+import type { DocumentPicker } from './DocumentPicker';
+export function createExpoDocumentPicker(): DocumentPicker {
+  return {};
+}

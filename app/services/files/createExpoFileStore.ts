@@ -1,0 +1,5 @@
+// SKELETON(photos)
+import type { FileStore } from './FileStore';
+export function createExpoFileStore(): FileStore {
+  return {};
+}

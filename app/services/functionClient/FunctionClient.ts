@@ -1,0 +1,9 @@
+import type { CallableContract } from '@vieira/core';
+
+export interface FunctionClient {
+  /** Rejects with an `AppError`. A server refusal keeps its `reason`. */
+  callFunction: <Request, Response>(
+    contract: CallableContract<Request, Response>,
+    request: Request,
+  ) => Promise<Response>;
+}

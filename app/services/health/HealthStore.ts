@@ -1,0 +1,2 @@
+// SKELETON(walk)
+export type HealthStore = object;

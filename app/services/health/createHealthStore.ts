@@ -1,0 +1,5 @@
+// SKELETON(walk)
+import type { HealthStore } from './HealthStore';
+export function createHealthStore(): HealthStore {
+  return {};
+}

@@ -1,0 +1,5 @@
+// SKELETON(walk)
+import type { LocationService } from './LocationService';
+export function createExpoLocationService(): LocationService {
+  return {};
+}

@@ -1,0 +1,2 @@
+// SKELETON(photos)
+export type ImageProcessor = object;

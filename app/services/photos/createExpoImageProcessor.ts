@@ -1,0 +1,5 @@
+// SKELETON(photos)
+import type { ImageProcessor } from './ImageProcessor';
+export function createExpoImageProcessor(): ImageProcessor {
+  return {};
+}

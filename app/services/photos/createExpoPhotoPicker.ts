@@ -1,0 +1,5 @@
+// SKELETON(photos)
+import type { PhotoPicker } from './PhotoPicker';
+export function createExpoPhotoPicker(): PhotoPicker {
+  return {};
+}

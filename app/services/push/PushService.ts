@@ -1,0 +1,2 @@
+// SKELETON(follow)
+export type PushService = object;

@@ -1,0 +1,5 @@
+// SKELETON(follow)
+import type { PushService } from './PushService';
+export function createExpoPushService(): PushService {
+  return {};
+}

@@ -1,0 +1,5 @@
+// SKELETON(trail)
+import type { QrScanner } from './QrScanner';
+export function createExpoQrScanner(): QrScanner {
+  return {};
+}

@@ -1,0 +1,2 @@
+// SKELETON(journal)
+export type Sharing = object;

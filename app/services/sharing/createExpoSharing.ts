@@ -1,0 +1,5 @@
+// SKELETON(journal)
+import type { Sharing } from './Sharing';
+export function createExpoSharing(): Sharing {
+  return {};
+}

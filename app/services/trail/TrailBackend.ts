@@ -1,0 +1,2 @@
+// SKELETON(trail)
+export type TrailBackend = object;

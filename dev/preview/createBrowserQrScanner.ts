@@ -1,0 +1,5 @@
+// SKELETON(trail)
+import type { QrScanner } from '../../app/services/qr/QrScanner';
+export function createBrowserQrScanner(): QrScanner {
+  return {};
+}

@@ -1,0 +1,5 @@
+// SKELETON(trail)
+import type { FunctionServices } from '../FunctionServices';
+export function createConnectionFunctions(_services: FunctionServices) {
+  return {};
+}

@@ -1,0 +1,2 @@
+// SKELETON(guide)
+export type ForecastProvider = object;

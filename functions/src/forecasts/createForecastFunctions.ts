@@ -1,0 +1,5 @@
+// SKELETON(guide)
+import type { FunctionServices } from '../FunctionServices';
+export function createForecastFunctions(_services: FunctionServices) {
+  return {};
+}

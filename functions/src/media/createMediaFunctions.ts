@@ -1,0 +1,5 @@
+// SKELETON(photos)
+import type { FunctionServices } from '../FunctionServices';
+export function createMediaFunctions(_services: FunctionServices) {
+  return {};
+}

@@ -1,0 +1,2 @@
+// SKELETON(profile)
+export type ReceiptVerifier = object;

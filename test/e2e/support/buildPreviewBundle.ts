@@ -1,0 +1,11 @@
+import { PREVIEW_URL } from '../../../dev/addresses';
+
+/** Requests the bundle once, so that its first build counts against no test's timeout. */
+export default async function buildPreviewBundle(): Promise<void> {
+  const html = await (await fetch(PREVIEW_URL)).text();
+  const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
+  if (!bundlePath) throw new Error(`The page at ${PREVIEW_URL} has no script element`);
+  const response = await fetch(new URL(bundlePath, PREVIEW_URL));
+  const body = await response.text();
+  if (!response.ok) throw new Error(`The preview bundle failed to build: ${body.slice(0, 1500)}`);
+}

@@ -1,0 +1,5 @@
+// SKELETON(trail)
+import type { TrailBackend } from '../../app/services/trail/TrailBackend';
+export function createFakeTrailBackend(): TrailBackend {
+  return {};
+}

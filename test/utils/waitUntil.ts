@@ -1,0 +1,16 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const POLL_INTERVAL_MS = 20;
+
+/** Polls `condition` in real time. Rejects if it is still false after `timeoutMs`. */
+export async function waitUntil(
+  condition: () => boolean | Promise<boolean>,
+  timeoutMs = 30_000,
+): Promise<void> {
+  for (let elapsedMs = 0; !(await condition()); elapsedMs += POLL_INTERVAL_MS) {
+    if (elapsedMs > timeoutMs) {
+      throw new Error(`Condition still false after ${timeoutMs} ms: ${condition.toString()}`);
+    }
+    await sleep(POLL_INTERVAL_MS);
+  }
+}
