@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
+import { EXPO_ENVIRONMENT } from './expoEnvironment';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '..');
 
@@ -7,7 +8,7 @@ export const PROJECT_ROOT = path.resolve(__dirname, '..');
 export function runExpo(args: string[]): string {
   return execFileSync('npx', ['expo', ...args], {
     cwd: PROJECT_ROOT,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, ...EXPO_ENVIRONMENT },
     encoding: 'utf8',
     stdio: ['ignore', 'pipe', 'inherit'],
   });

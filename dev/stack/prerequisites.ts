@@ -16,8 +16,8 @@ export function checkPrerequisites(): void {
 }
 
 export function findChromium(): string {
-  const { CHROMIUM_PATH } = process.env;
-  const path = (CHROMIUM_PATH ? [CHROMIUM_PATH] : CHROMIUM_COMMANDS)
+  const configuredPath: unknown = process.env.CHROMIUM_PATH;
+  const path = (typeof configuredPath === 'string' ? [configuredPath] : CHROMIUM_COMMANDS)
     .map((command) => which.sync(command, { nothrow: true }))
     .find(Boolean);
   if (!path) throw new Error('Chromium is required: put it on PATH or set CHROMIUM_PATH');

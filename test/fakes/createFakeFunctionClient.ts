@@ -12,6 +12,7 @@ export interface FakeFunctionClient extends FunctionClient {
 export function createFakeFunctionClient(): FakeFunctionClient {
   const handlers = new Map<string, (request: unknown) => unknown>();
   return {
+    getFunctionUrl: (path) => `https://functions.example/${path}`,
     setHandler(contract, handler) {
       handlers.set(contract.name, (request) => handler(contract.requestSchema.parse(request)));
     },

@@ -1,5 +1,7 @@
 import type { CallableFunction, CallableRequest } from 'firebase-functions/https';
 import { randomUUID } from 'node:crypto';
+import { IncomingMessage } from 'node:http';
+import { Socket } from 'node:net';
 import { createDevFunctionServices } from '../../dev/functions/createDevFunctionServices';
 
 /** Returns function services with their own empty emulator project. */
@@ -15,6 +17,6 @@ export function callFunction<Response>(
   tokenClaims: object = { auth_time: Date.now() / 1000 },
 ): Promise<Response> {
   const auth = userId === null ? undefined : { uid: userId, token: tokenClaims };
-  const rawRequest = { ip: '127.0.0.1', headers: {} };
+  const rawRequest = Object.assign(new IncomingMessage(new Socket()), { ip: '127.0.0.1' });
   return callable.run({ data, auth, rawRequest } as CallableRequest<unknown>);
 }

@@ -44,7 +44,7 @@ export function createTestServices() {
     functionClient: createFakeFunctionClient(),
     healthStore: createFakeHealthStore(),
     location: createFakeLocationService({ clock, storage }),
-    MapView: EmptyMapView as MapView,
+    MapView: EmptyMapView,
     mediaStore: createFakeMediaStore({ recordBackend }),
     messageBackend: createFakeMessageBackend({ clock }),
     offlineMaps: createFakeOfflineMaps({ storage, connectivity }),

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { createContext, useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +20,7 @@ interface ScreenProps {
 export function Screen({ header, footer, children }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabBar = useContext(TabBarLayoutContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView

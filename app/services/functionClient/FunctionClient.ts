@@ -6,4 +6,6 @@ export interface FunctionClient {
     contract: CallableContract<Request, Response>,
     request: Request,
   ) => Promise<Response>;
+  /** Returns the URL of an HTTP function, for a `path` such as `legal/privacy`. */
+  getFunctionUrl: (path: string) => string;
 }

@@ -23,7 +23,8 @@ export type SettingName =
 export type GetSetting = (name: SettingName) => string;
 
 export function getEnvironmentSetting(name: SettingName): string {
-  const { [name]: value } = process.env;
+  const environment: NodeJS.Dict<string> = process.env;
+  const value = environment[name];
   if (!value) throw new Error(`Environment variable ${name} is not set`);
   return value;
 }
