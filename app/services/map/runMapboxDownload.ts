@@ -59,10 +59,10 @@ export async function runMapboxDownload(
 
   const outcome = new Promise<DownloadOutcome>((resolve, reject) => {
     const handleAbort = () => resolve('aborted');
-    const stallTimer = debounce(() => resolve('stalled'), STALL_TIMEOUT_MS);
+    const restartStallTimer = debounce(() => resolve('stalled'), STALL_TIMEOUT_MS);
     // The library drops events that precede the resolution of createPack, which can be all of them
     // when the tiles are already stored. status() is the fallback because it disables pause().
-    const firstEventTimer = debounce(() => {
+    const startFirstEventTimer = debounce(() => {
       readPackStatus(request.id).then((status) => {
         if (convertPackStatus(request.id, status).status === 'ready') resolve('complete');
       }, reject);
@@ -71,17 +71,17 @@ export async function runMapboxDownload(
     let lastSizeBytes = 0;
     function handleProgress(_pack: unknown, status: MapboxPackStatus) {
       const pack = convertPackStatus(request.id, status);
-      firstEventTimer.cancel();
-      if (pack.sizeBytes !== lastSizeBytes) stallTimer.schedule();
+      startFirstEventTimer.cancel();
+      if (pack.sizeBytes !== lastSizeBytes) restartStallTimer();
       lastSizeBytes = pack.sizeBytes;
       onProgress?.(pack);
       if (status.state === 'complete') resolve('complete');
     }
 
-    stallTimer.schedule();
-    firstEventTimer.schedule();
+    restartStallTimer();
+    startFirstEventTimer();
     signal?.addEventListener('abort', handleAbort);
-    cleanups.push(stallTimer.cancel, firstEventTimer.cancel, () =>
+    cleanups.push(restartStallTimer.cancel, startFirstEventTimer.cancel, () =>
       signal?.removeEventListener('abort', handleAbort),
     );
     startDownload(request, handleProgress, (_pack, error) =>
