@@ -1,5 +1,104 @@
-// SKELETON(guide)
-import { Screen, ScreenHeader } from '../components/Common';
-export function RouteDetailScreen() {
-  return <Screen header={<ScreenHeader title="RouteDetail" dismissal="back" />}>{null}</Screen>;
+import { useNavigation } from '@react-navigation/native';
+import type { Route } from '@vieira/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CustomRouteMenu } from '../components/Builder/CustomRouteMenu';
+import { Button, HeroScreen, SectionHeader, SegmentedControl } from '../components/Common';
+import { RouteCover } from '../components/Covers/RouteCover';
+import { HostelDirectory } from '../components/Hostels/HostelDirectory';
+import { DownloadMapsSheet } from '../components/OfflineMaps/DownloadMapsSheet';
+import { GuideTopics } from '../components/Routes/GuideTopics';
+import { RouteAccessGuard } from '../components/Routes/RouteAccessGuard';
+import { RouteNotes } from '../components/Routes/RouteNotes';
+import { RouteOverview } from '../components/Routes/RouteOverview';
+import { StageList } from '../components/Routes/StageList';
+import { useFormatter } from '../hooks/useFormatter';
+import { useLayoutSize } from '../hooks/useLayoutSize';
+import { useRequireSession } from '../hooks/useSession';
+import type { ScreenProps } from '../navigation/types';
+
+const SECTIONS = ['stages', 'guide', 'hostels'] as const;
+type Section = (typeof SECTIONS)[number];
+
+/** Below this content width, button icons and sparklines would make the text wrap. */
+const NARROW_CONTENT_WIDTH = 320;
+
+function RouteDetail({ route }: { route: Route }) {
+  const { t } = useTranslation(['routes', 'common']);
+  const { language } = useFormatter();
+  const navigation = useNavigation();
+  const requireSession = useRequireSession();
+  const { width, onLayout } = useLayoutSize();
+  const [section, setSection] = useState<Section>('stages');
+  const [openSheet, setOpenSheet] = useState<'download' | 'menu' | null>(null);
+  const isNarrow = width > 0 && width < NARROW_CONTENT_WIDTH;
+  const closeSheet = () => setOpenSheet(null);
+  const menuAction = {
+    icon: 'ellipsis-horizontal',
+    label: t('common:more'),
+    onPress: () => setOpenSheet('menu'),
+  } as const;
+
+  return (
+    <HeroScreen
+      heroKind="image"
+      hero={<RouteCover routeId={route.id} variant="hero" />}
+      title={route.name[language]}
+      action={route.isCustom ? menuAction : undefined}
+      footer={
+        <>
+          <Button
+            grow
+            variant="tonal"
+            icon={isNarrow ? undefined : 'download-outline'}
+            label={t('downloadMaps')}
+            onPress={() => setOpenSheet('download')}
+          />
+          <Button
+            grow
+            icon={isNarrow ? undefined : 'walk'}
+            label={t('startWalk')}
+            onPress={() =>
+              requireSession(() => navigation.navigate('StartWalk', { routeId: route.id }))
+            }
+          />
+        </>
+      }
+    >
+      <RouteOverview route={route} />
+      <View onLayout={onLayout}>
+        {route.isCustom ? (
+          <SectionHeader icon="flag" title={t('sections.stages')} />
+        ) : (
+          <SegmentedControl
+            segments={SECTIONS.map((value) => ({ value, label: t(`sections.${value}`) }))}
+            selectedValue={section}
+            onChange={setSection}
+          />
+        )}
+      </View>
+      {section === 'stages' && <StageList route={route} isNarrow={isNarrow} />}
+      {section === 'guide' && route.guide && (
+        <>
+          <GuideTopics guide={route.guide} />
+          <RouteNotes route={route} />
+        </>
+      )}
+      {section === 'hostels' && <HostelDirectory route={route} />}
+      <DownloadMapsSheet route={route} isOpen={openSheet === 'download'} onClose={closeSheet} />
+      {route.isCustom && (
+        <CustomRouteMenu routeId={route.id} isOpen={openSheet === 'menu'} onClose={closeSheet} />
+      )}
+    </HeroScreen>
+  );
+}
+
+export function RouteDetailScreen({ route: { params } }: ScreenProps<'RouteDetail'>) {
+  return (
+    <RouteAccessGuard
+      routeId={params.routeId}
+      renderContent={(route) => <RouteDetail key={route.id} route={route} />}
+    />
+  );
 }

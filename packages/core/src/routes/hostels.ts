@@ -1,4 +1,4 @@
-import { foldText } from '../common';
+import { countDaysBetween, foldText } from '../common';
 import type { Hostel } from './route';
 
 export type HostelStatus = 'open' | 'closed' | 'unknown';
@@ -9,6 +9,19 @@ export interface HostelGroup {
   kmAlong: number;
   hostels: Hostel[];
 }
+
+export interface HostelFilter {
+  query: string;
+  isOpenOnly: boolean;
+  isPublicOnly: boolean;
+}
+
+/** A part of the year, in fractions from 0 (1 January begins) to 1 (31 December ends). */
+export type YearSpan = [start: number, end: number];
+
+/** A leap year, in which every `MM-DD` is a valid date. */
+const REFERENCE_YEAR = 2024;
+const REFERENCE_YEAR_DAY_COUNT = 366;
 
 /** Hostels farther apart than this are in different villages, even if the names are equal. */
 const MAX_VILLAGE_LENGTH_KM = 8;
@@ -28,6 +41,29 @@ export function getHostelStatus(
   return isOpen ? 'open' : 'closed';
 }
 
+/** Returns `monthDay` (`MM-DD`) as a `YYYY-MM-DD` date whose year has no meaning. */
+export function getReferenceDate(monthDay: string): string {
+  return `${REFERENCE_YEAR}-${monthDay}`;
+}
+
+/** Returns the fraction of the year before `date` (`MM-DD` or `YYYY-MM-DD`) plus `dayOffset`. */
+export function getYearFraction(date: string, dayOffset = 0): number {
+  const monthDay = date.slice(-'MM-DD'.length);
+  const dayIndex = countDaysBetween(getReferenceDate('01-01'), getReferenceDate(monthDay));
+  return (dayIndex + dayOffset) / REFERENCE_YEAR_DAY_COUNT;
+}
+
+/** Returns one span, or two for a period that crosses New Year. */
+export function getOpenSpans(openFrom: string, openTo: string): YearSpan[] {
+  const start = getYearFraction(openFrom);
+  const end = getYearFraction(openTo, 1);
+  if (openFrom <= openTo) return [[start, end]];
+  return [
+    [0, end],
+    [start, 1],
+  ];
+}
+
 /** Returns whether the hostel is listed as run by a municipality or a regional government. */
 export function isPublicHostel({ kind }: Pick<Hostel, 'kind'>): boolean {
   return kind === 'municipal';
@@ -40,6 +76,28 @@ export function searchHostels(hostels: readonly Hostel[], query: string): Hostel
     const searchableText = foldText(`${name} ${villageName ?? ''}`);
     return words.every((word) => searchableText.includes(word));
   });
+}
+
+/** `isOpenOnly` also removes the hostels whose status on `localDate` is unknown. */
+export function filterHostels(
+  hostels: readonly Hostel[],
+  { query, isOpenOnly, isPublicOnly }: HostelFilter,
+  localDate: string,
+): Hostel[] {
+  return searchHostels(hostels, query)
+    .filter((hostel) => !isPublicOnly || isPublicHostel(hostel))
+    .filter((hostel) => !isOpenOnly || getHostelStatus(hostel, localDate) === 'open');
+}
+
+/** Counts the hostels that `filter` removes only because their opening dates are unknown. */
+export function countHiddenUndatedHostels(
+  hostels: readonly Hostel[],
+  filter: HostelFilter,
+  localDate: string,
+): number {
+  if (!filter.isOpenOnly) return 0;
+  const undated = hostels.filter((hostel) => getHostelStatus(hostel, localDate) === 'unknown');
+  return filterHostels(undated, { ...filter, isOpenOnly: false }, localDate).length;
 }
 
 /** Groups `hostels`, which must be sorted by `kmAlong`, by village in walking order. */

@@ -1,3 +1,6 @@
+export * from './contactDetails';
+export * from './forecast';
 export * from './hostels';
 export * from './route';
 export * from './routePosition';
+export * from './stageNotes';
