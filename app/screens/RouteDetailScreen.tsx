@@ -1,10 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Route } from '@vieira/core';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { CustomRouteMenu } from '../components/Builder/CustomRouteMenu';
-import { Button, HeroScreen, SectionHeader, SegmentedControl } from '../components/Common';
+import {
+  Button,
+  HeroScreen,
+  SectionHeader,
+  SegmentedControl,
+  type HeroScreenHandle,
+} from '../components/Common';
 import { RouteCover } from '../components/Covers/RouteCover';
 import { HostelDirectory } from '../components/Hostels/HostelDirectory';
 import { DownloadMapsSheet } from '../components/OfflineMaps/DownloadMapsSheet';
@@ -14,7 +20,6 @@ import { RouteNotes } from '../components/Routes/RouteNotes';
 import { RouteOverview } from '../components/Routes/RouteOverview';
 import { StageList } from '../components/Routes/StageList';
 import { useFormatter } from '../hooks/useFormatter';
-import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useRequireSession } from '../hooks/useSession';
 import type { ScreenProps } from '../navigation/types';
 
@@ -29,10 +34,11 @@ function RouteDetail({ route }: { route: Route }) {
   const { language } = useFormatter();
   const navigation = useNavigation();
   const requireSession = useRequireSession();
-  const { width, onLayout } = useLayoutSize();
+  const heroRef = useRef<HeroScreenHandle>(null);
+  const [selectorLayout, setSelectorLayout] = useState({ y: 0, width: Infinity });
   const [section, setSection] = useState<Section>('stages');
   const [openSheet, setOpenSheet] = useState<'download' | 'menu' | null>(null);
-  const isNarrow = width > 0 && width < NARROW_CONTENT_WIDTH;
+  const isNarrow = selectorLayout.width < NARROW_CONTENT_WIDTH;
   const closeSheet = () => setOpenSheet(null);
   const menuAction = {
     icon: 'ellipsis-horizontal',
@@ -40,8 +46,19 @@ function RouteDetail({ route }: { route: Route }) {
     onPress: () => setOpenSheet('menu'),
   } as const;
 
+  function measureSelector({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A covered screen reports a zero size.
+    if (layout.width > 0) setSelectorLayout(layout);
+  }
+
+  // Search results are visible above the keyboard only if the field is near the top.
+  useEffect(() => {
+    if (section === 'hostels') heroRef.current?.scrollToContent(selectorLayout.y);
+  }, [section, selectorLayout.y]);
+
   return (
     <HeroScreen
+      ref={heroRef}
       heroKind="image"
       hero={<RouteCover routeId={route.id} variant="hero" />}
       title={route.name[language]}
@@ -67,7 +84,7 @@ function RouteDetail({ route }: { route: Route }) {
       }
     >
       <RouteOverview route={route} />
-      <View onLayout={onLayout}>
+      <View onLayout={measureSelector}>
         {route.isCustom ? (
           <SectionHeader icon="flag" title={t('sections.stages')} />
         ) : (

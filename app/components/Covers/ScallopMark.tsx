@@ -1,6 +1,5 @@
+import { SCALLOP_PATH, SCALLOP_SIZE } from '@vieira/core';
 import Svg, { Path } from 'react-native-svg';
-
-import { SCALLOP_PATH, SCALLOP_SIZE } from './scallopPath';
 
 interface ScallopMarkProps {
   size: number;

@@ -1,9 +1,18 @@
-// SKELETON(guide)
 import type { Route } from '@vieira/core';
 import type { Session } from '../session/Session';
-/** Caches the forecasts of the three stages ahead. Never rejects. */
+import { getForecastCache } from './forecastCache';
+
+const PREFETCHED_STAGE_COUNT = 3;
+
+/** Caches the forecasts of the next three stage ends after `kmAlong`. Never rejects. */
 export async function prefetchForecasts(
-  _session: Session,
-  _route: Route,
-  _kmAlong: number,
-): Promise<void> {}
+  { runtime }: Session,
+  route: Route,
+  kmAlong: number,
+): Promise<void> {
+  const { refreshForecast } = getForecastCache(runtime);
+  const stages = route.stages
+    .filter(({ endKm }) => endKm > kmAlong)
+    .slice(0, PREFETCHED_STAGE_COUNT);
+  await Promise.allSettled(stages.map((stage) => refreshForecast(route, stage)));
+}

@@ -1,9 +1,9 @@
+import { SCALLOP_PATH } from '@vieira/core';
 import { G, Path } from 'react-native-svg';
 
 import { Strokes, Terrain, Trail } from '../parts/ground';
 import { Silhouettes } from '../parts/Silhouettes';
 import { Sky, Sun } from '../parts/sky';
-import { SCALLOP_PATH } from '../scallopPath';
 
 /** A waymarker beside a moonlit trail. */
 export function CustomRouteScene() {

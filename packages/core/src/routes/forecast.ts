@@ -8,8 +8,9 @@ import {
   localDateSchema,
   timestampSchema,
 } from '../common';
-import { getPointAtKm, type Coordinates } from '../geometry';
+import type { Coordinates } from '../geometry';
 import type { Route, Stage } from './route';
+import { getStageEndCoordinates } from './routePosition';
 
 const SHOWN_DAY_COUNT = 3;
 /** One day more than is shown, so that a forecast cached yesterday still has three days left. */
@@ -51,13 +52,17 @@ export interface ForecastCell {
   coordinates: Coordinates;
 }
 
-export function getForecastCell({ line }: Route, { endKm }: Stage): ForecastCell {
-  const [lon, lat] = getPointAtKm(line, endKm);
+/**
+ * A catalog cell has its stage's id, which is stable across catalog versions. A custom route's
+ * cell is identified by its position, because an edit can move a stage end.
+ */
+export function getForecastCell(route: Route, stage: Stage): ForecastCell {
+  const [lon, lat] = getStageEndCoordinates(route, stage);
   const coordinates: Coordinates = [
     round(lon, CELL_DECIMAL_PLACES),
     round(lat, CELL_DECIMAL_PLACES),
   ];
-  return { id: coordinates.join('_'), coordinates };
+  return { id: route.isCustom ? coordinates.join('_') : stage.id, coordinates };
 }
 
 export function isForecastFresh(forecast: Forecast | undefined, now: number): boolean {

@@ -1,4 +1,12 @@
-import { getHostelStatus, groupHostelsByVillage, isPublicHostel, searchHostels } from './hostels';
+import {
+  countHiddenUndatedHostels,
+  filterHostels,
+  getHostelStatus,
+  getOpenSpans,
+  groupHostelsByVillage,
+  isPublicHostel,
+  searchHostels,
+} from './hostels';
 import type { Hostel } from './route';
 
 function createHostel(name: string, villageName: string | null, kmAlong = 0): Hostel {
@@ -110,5 +118,44 @@ describe('groupHostelsByVillage', () => {
     const hostels = [createHostel('A', name, 10), createHostel('B', name, 90)];
 
     expect(listGroupedNames(hostels)).toEqual([['A'], ['B']]);
+  });
+});
+
+describe('hostel filters', () => {
+  const date = '2027-03-15';
+  const emptyFilter = { query: '', isOpenOnly: false, isPublicOnly: false };
+  const hostels: Hostel[] = [
+    { ...createHostel('All year', 'Sarria'), openFrom: '01-01', openTo: '12-31' },
+    { ...createHostel('Summer', 'Sarria'), openFrom: '05-01', openTo: '10-31', kind: 'municipal' },
+    createHostel('Undated', 'Sarria'),
+    createHostel('Undated', 'Arzúa'),
+  ];
+
+  it('excludes closed and undated hostels when isOpenOnly is set', () => {
+    const filter = { ...emptyFilter, isOpenOnly: true };
+    expect(listNames(filterHostels(hostels, filter, date))).toEqual(['All year']);
+  });
+
+  it('keeps municipal hostels when isPublicOnly is set', () => {
+    const filter = { ...emptyFilter, isPublicOnly: true };
+    expect(listNames(filterHostels(hostels, filter, date))).toEqual(['Summer']);
+  });
+
+  it('counts only the undated hostels that match the query as hidden', () => {
+    const filter = { ...emptyFilter, isOpenOnly: true, query: 'sarria' };
+    expect(countHiddenUndatedHostels(hostels, filter, date)).toBe(1);
+  });
+});
+
+describe('getOpenSpans', () => {
+  it('covers the whole year from 01-01 to 12-31', () => {
+    expect(getOpenSpans('01-01', '12-31')).toEqual([[0, 1]]);
+  });
+
+  it('splits a period that crosses New Year', () => {
+    expect(getOpenSpans('12-01', '02-29')).toEqual([
+      [0, 60 / 366],
+      [335 / 366, 1],
+    ]);
   });
 });

@@ -1,5 +1,5 @@
 import { countDaysBetween, foldText } from '../common';
-import type { Hostel } from './route';
+import type { Hostel, Route, Stage } from './route';
 
 export type HostelStatus = 'open' | 'closed' | 'unknown';
 
@@ -39,6 +39,10 @@ export function getHostelStatus(
     ? monthDay >= openFrom || monthDay <= openTo
     : monthDay >= openFrom && monthDay <= openTo;
   return isOpen ? 'open' : 'closed';
+}
+
+export function isOpenAllYear({ openFrom, openTo }: Pick<Hostel, 'openFrom' | 'openTo'>): boolean {
+  return openFrom === '01-01' && openTo === '12-31';
 }
 
 /** Returns `monthDay` (`MM-DD`) as a `YYYY-MM-DD` date whose year has no meaning. */
@@ -98,6 +102,10 @@ export function countHiddenUndatedHostels(
   if (!filter.isOpenOnly) return 0;
   const undated = hostels.filter((hostel) => getHostelStatus(hostel, localDate) === 'unknown');
   return filterHostels(undated, { ...filter, isOpenOnly: false }, localDate).length;
+}
+
+export function listStageHostels({ hostels }: Route, stage: Stage): Hostel[] {
+  return hostels.filter(({ stageId }) => stageId === stage.id);
 }
 
 /** Groups `hostels`, which must be sorted by `kmAlong`, by village in walking order. */

@@ -1,10 +1,22 @@
 import { minBy } from 'es-toolkit';
-import { measureDistanceM, type Coordinates } from '../geometry';
+import {
+  getCoordinates,
+  getLinePoint,
+  measureDistanceM,
+  sliceLine,
+  type Coordinates,
+} from '../geometry';
 import type { Route, Stage, Village } from './route';
 
 /** Returns the stage being walked at `kmAlong`. A stage boundary belongs to the later stage. */
 export function findStageAtKm(route: Route, kmAlong: number): Stage | null {
   return route.stages.find((stage) => kmAlong < stage.endKm) ?? route.stages.at(-1) ?? null;
+}
+
+/** If a gap follows the stage, returns the position before the gap. */
+export function getStageEndCoordinates(route: Route, { startKm, endKm }: Stage): Coordinates {
+  const stageLine = sliceLine(route.line, startKm, endKm);
+  return getCoordinates(getLinePoint(stageLine, stageLine.length - 1));
 }
 
 export function findNearestVillage(route: Route, position: Coordinates): Village | null {
