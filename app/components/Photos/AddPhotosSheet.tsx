@@ -1,12 +1,72 @@
-// SKELETON(photos)
-import type { SheetControl } from '../Common';
-export function AddPhotosSheet(
-  _props: SheetControl & {
-    walkId: string;
-    date?: string;
-    maxCount?: number;
-    onAdded?: (photoIds: string[]) => void;
-  },
-) {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { useAddPhotos } from '../../hooks/photos/useAddPhotos';
+import { useToast } from '../../hooks/useToast';
+import { PHOTO_SOURCES } from '../../services/photos/PhotoPicker';
+import { Column, ListRow, ProgressBar, Sheet, type SheetControl } from '../Common';
+import { ImportFailureNotice } from './ImportFailureNotice';
+
+const SOURCE_APPEARANCES = {
+  camera: { icon: 'camera', tone: 'primary' },
+  library: { icon: 'images', tone: 'info' },
+} as const;
+
+interface AddPhotosSheetProps extends SheetControl {
+  walkId: string;
+  /** The day for photos that were not taken during the walk. */
+  date?: string;
+  maxCount?: number;
+  onAdded?: (photoIds: string[]) => void;
+}
+
+export function AddPhotosSheet({ isOpen, onClose, onAdded, ...target }: AddPhotosSheetProps) {
+  const { t } = useTranslation('photos');
+  const showToast = useToast();
+  const { progress, failure, failedCount, clearFailure, openPicker, retryUnsavedPhotos } =
+    useAddPhotos(target, handleFinished);
+
+  // The import continues when the sheet is closed, so its outcome is also shown as a toast.
+  function handleFinished(photoIds: string[], notAddedCount: number): void {
+    if (photoIds.length > 0) onAdded?.(photoIds);
+    if (notAddedCount > 0) {
+      showToast(t('notAdded', { count: notAddedCount }), 'danger');
+    } else {
+      showToast(t('added', { count: photoIds.length }));
+      onClose();
+    }
+  }
+
+  function handleClose(): void {
+    clearFailure();
+    onClose();
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={handleClose} title={t('add')} subtitle={t('addSubtitle')}>
+      {failure && (
+        <ImportFailureNotice
+          failure={failure}
+          failedCount={failedCount}
+          onRetry={retryUnsavedPhotos}
+        />
+      )}
+      {progress ? (
+        <Column gap="xs" aria-live="polite">
+          <ListRow icon="images" title={t('progress', progress)} />
+          <ProgressBar fraction={progress.current / progress.total} label={t('add')} />
+        </Column>
+      ) : (
+        <Column gap="none">
+          {PHOTO_SOURCES.map((source) => (
+            <ListRow
+              key={source}
+              {...SOURCE_APPEARANCES[source]}
+              title={t(`source.${source}.title`)}
+              subtitle={t(`source.${source}.subtitle`)}
+              onPress={() => openPicker(source)}
+            />
+          ))}
+        </Column>
+      )}
+    </Sheet>
+  );
 }

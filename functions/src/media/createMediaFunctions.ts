@@ -1,5 +1,38 @@
-// SKELETON(photos)
+import { parseMediaFileId } from '@vieira/core';
+import type { Auth } from 'firebase-admin/auth';
+import { onRequest } from 'firebase-functions/https';
 import type { FunctionServices } from '../FunctionServices';
-export function createMediaFunctions(_services: FunctionServices) {
-  return {};
+import { fetchMediaFile } from './fetchMediaFile';
+
+/** Returns the user id of a `Bearer <ID token>` header, or null if it is missing or invalid. */
+async function authenticateUser(auth: Auth, authorization = ''): Promise<string | null> {
+  const [scheme, idToken] = authorization.split(' ');
+  if (scheme !== 'Bearer' || !idToken) return null;
+  return auth.verifyIdToken(idToken).then(
+    ({ uid }) => uid,
+    () => null,
+  );
+}
+
+export function createMediaFunctions({ auth, firestore }: FunctionServices) {
+  return {
+    /** `GET /media/{fileId}` serves a JPEG to its owner. */
+    media: onRequest(async (request, response) => {
+      // An HTTP cache would keep the bytes after the photo is deleted.
+      response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
+      if (request.method !== 'GET') {
+        response.set('Allow', 'GET').sendStatus(405);
+        return;
+      }
+      const userId = await authenticateUser(auth, request.get('Authorization'));
+      if (userId === null) {
+        response.set('WWW-Authenticate', 'Bearer').sendStatus(401);
+        return;
+      }
+      const reference = parseMediaFileId(request.path.slice(1));
+      const file = reference && (await fetchMediaFile(firestore, reference));
+      if (file?.ownerId === userId) response.type('image/jpeg').send(file.bytes);
+      else response.sendStatus(404);
+    }),
+  };
 }

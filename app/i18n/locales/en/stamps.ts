@@ -1,1 +1,40 @@
-export const stamps = {};
+export const stamps = {
+  add: 'Add stamp',
+  passport: 'Pilgrim passport',
+  stampCount_one: '{{count}} stamp',
+  stampCount_other: '{{count}} stamps',
+  page: 'Page {{pageNumber}}',
+  stampLabel: 'Stamp from {{place}}, {{date}}',
+  firstStamp: 'Your first stamp',
+  nextStamp: 'Your next stamp',
+  disclaimer:
+    'This copy is a keepsake. The Pilgrim’s Office checks the stamps in your official credential.',
+  compostela: {
+    progress: '{{stampCount}} of {{requiredCount}} stamps today',
+    complete: '{{stampCount}} stamps today: all set',
+    rule: 'On the last 100 km, the Compostela requires two a day in your official credential.',
+  },
+  editor: {
+    newTitle: 'New stamp',
+    editTitle: 'Your stamp',
+    photograph: 'Photograph the stamp',
+    preview: 'Photo of the stamp',
+    camera: 'Camera',
+    retake: 'Retake',
+    library: 'Library',
+    photoRequired: 'Add a photo of the stamp first.',
+    place: 'Place',
+    placeHint: 'The village, hostel, church or café that stamped it',
+    date: 'Date',
+    save: 'Save stamp',
+    discardTitle: 'Close without saving?',
+    discardMessage: 'What you added or changed here will be lost.',
+  },
+  saved: 'Stamp saved',
+  deletion: {
+    title: 'Delete this stamp?',
+    message: 'The stamp from {{place}} and its photo disappear for good.',
+    confirm: 'Delete stamp',
+    done: 'Stamp deleted',
+  },
+};
