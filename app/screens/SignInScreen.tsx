@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AuthMode } from '../components/Auth/authMode';
+import { CodeSignInForm } from '../components/Auth/CodeSignInForm';
 import { PasswordResetForm } from '../components/Auth/PasswordResetForm';
 import { PasswordSignInForm } from '../components/Auth/PasswordSignInForm';
 import { SignUpForm } from '../components/Auth/SignUpForm';
@@ -19,7 +20,12 @@ import { useSession } from '../hooks/useSession';
 import { useTheme } from '../hooks/useTheme';
 import type { ScreenProps } from '../navigation/types';
 
-const FORMS = { signIn: PasswordSignInForm, signUp: SignUpForm, reset: PasswordResetForm };
+const FORMS = {
+  signIn: PasswordSignInForm,
+  signUp: SignUpForm,
+  reset: PasswordResetForm,
+  code: CodeSignInForm,
+};
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation('auth');

@@ -23,5 +23,5 @@ export = createFunctions({
   getSetting,
   mailer: createSmtpMailer({ getSetting }),
   pushSender: createPlatformPushSender({ app, getSetting }),
-  receiptVerifier: createStoreReceiptVerifier({ app, getSetting }),
+  receiptVerifier: createStoreReceiptVerifier({ getSetting }),
 });

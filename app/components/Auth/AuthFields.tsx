@@ -1,13 +1,28 @@
+import { MAX_DISPLAY_NAME_LENGTH } from '@vieira/core';
 import { useState } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { useAuthAction } from '../../hooks/auth/useAuthAction';
-import { Button, FormTextField, IconButton, Notice } from '../Common';
+import { Button, FormTextField, IconButton, Notice, type ButtonProps } from '../Common';
 
 interface AuthFieldProps<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPath<Values>;
   onSubmitEditing?: () => void;
+}
+
+export function DisplayNameField<Values extends FieldValues>(props: AuthFieldProps<Values>) {
+  const { t } = useTranslation('auth');
+  return (
+    <FormTextField
+      {...props}
+      label={t('fields.displayName')}
+      hint={t('fields.displayNameHint')}
+      icon="person-outline"
+      autoComplete="given-name"
+      characterLimit={MAX_DISPLAY_NAME_LENGTH}
+    />
+  );
 }
 
 export function EmailField<Values extends FieldValues>(props: AuthFieldProps<Values>) {
@@ -53,18 +68,17 @@ export function PasswordField<Values extends FieldValues>({
   );
 }
 
-interface SubmitButtonProps {
-  label: string;
+interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'variant' | 'isCompact'> {
   submission: ReturnType<typeof useAuthAction>;
 }
 
-export function SubmitButton({ label, submission }: SubmitButtonProps) {
+export function SubmitButton({ submission, ...buttonProps }: SubmitButtonProps) {
   return (
     <>
       {submission.failureMessage !== null && (
         <Notice tone="danger" message={submission.failureMessage} />
       )}
-      <Button label={label} isBusy={submission.isRunning} onPress={submission.run} />
+      <Button {...buttonProps} isBusy={submission.isRunning} onPress={submission.run} />
     </>
   );
 }

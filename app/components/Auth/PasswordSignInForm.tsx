@@ -35,7 +35,18 @@ export function PasswordSignInForm({ initialEmail, onModeChange }: AuthFormProps
           onPress={() => switchMode('reset')}
         />
       </Card>
-      <Button variant="tonal" label={t('signUp.link')} onPress={() => switchMode('signUp')} />
+      <Button
+        variant="tonal"
+        icon="mail-outline"
+        label={t('code.link')}
+        onPress={() => switchMode('code')}
+      />
+      <Button
+        variant="tonal"
+        icon="person-add-outline"
+        label={t('signUp.link')}
+        onPress={() => switchMode('signUp')}
+      />
     </>
   );
 }

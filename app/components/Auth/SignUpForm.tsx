@@ -1,19 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  displayNameSchema,
-  emailSchema,
-  MAX_DISPLAY_NAME_LENGTH,
-  newPasswordSchema,
-} from '@vieira/core';
+import { displayNameSchema, emailSchema, newPasswordSchema } from '@vieira/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { createAccount } from '../../controllers/session/passwordSignIn';
 import { useAuthAction } from '../../hooks/auth/useAuthAction';
 import { useRuntime } from '../../hooks/useRuntime';
-import { Button, Card, FormTextField } from '../Common';
-import { EmailField, PasswordField, SubmitButton } from './AuthFields';
+import { Button, Card } from '../Common';
+import { DisplayNameField, EmailField, PasswordField, SubmitButton } from './AuthFields';
 import type { AuthFormProps } from './authMode';
+import { LegalConsent } from './LegalConsent';
 
 const formSchema = z.object({
   displayName: displayNameSchema,
@@ -33,18 +29,11 @@ export function SignUpForm({ initialEmail, onModeChange }: AuthFormProps) {
   return (
     <>
       <Card>
-        <FormTextField
-          control={control}
-          name="displayName"
-          label={t('fields.displayName')}
-          hint={t('fields.displayNameHint')}
-          icon="person-outline"
-          autoComplete="given-name"
-          characterLimit={MAX_DISPLAY_NAME_LENGTH}
-        />
+        <DisplayNameField control={control} name="displayName" />
         <EmailField control={control} name="email" />
         <PasswordField isNew control={control} name="password" onSubmitEditing={submission.run} />
         <SubmitButton label={t('signUp.action')} submission={submission} />
+        <LegalConsent />
       </Card>
       <Button
         variant="text"

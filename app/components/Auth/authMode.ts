@@ -1,4 +1,4 @@
-export type AuthMode = 'signIn' | 'signUp' | 'reset';
+export type AuthMode = 'signIn' | 'signUp' | 'reset' | 'code';
 
 export interface AuthFormProps {
   initialEmail: string;

@@ -1,3 +1,24 @@
-// SKELETON(profile)
-import type { Feature } from '../runtime/Runtime';
-export const profileFeature: Feature = {};
+import { noop } from 'es-toolkit';
+import type { Feature, Runtime } from '../runtime/Runtime';
+import { watchWhileConnected } from '../sync/watchWhileConnected';
+import { completeInterruptedDeletions } from './deleteAccount';
+import { completeUnfinishedPurchases } from './purchases';
+
+/** Runs `task` each time the app is online in the foreground again. Returns the stop function. */
+function runWhenConnected(runtime: Runtime, task: () => Promise<void>): () => void {
+  return watchWhileConnected(runtime, (onFailure) => {
+    task().catch(onFailure);
+    return noop;
+  });
+}
+
+export const profileFeature: Feature = {
+  startRuntime(runtime) {
+    runtime.addCleanup(runWhenConnected(runtime, () => completeInterruptedDeletions(runtime)));
+  },
+  startSession(session) {
+    session.addCleanup(
+      runWhenConnected(session.runtime, () => completeUnfinishedPurchases(session)),
+    );
+  },
+};

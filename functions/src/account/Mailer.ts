@@ -1,2 +1,10 @@
-// SKELETON(profile)
-export type Mailer = object;
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html?: string;
+}
+
+export interface Mailer {
+  sendMail: (mail: Mail) => Promise<void>;
+}

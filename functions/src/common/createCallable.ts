@@ -1,6 +1,7 @@
 import { AppError, type CallableContract } from '@vieira/core';
 import { HttpsError, onCall, type CallableRequest } from 'firebase-functions/https';
 import * as z from 'zod';
+import { isSessionRevoked, type Caller } from '../account/sessionRevocations';
 import type { FunctionServices } from '../FunctionServices';
 import { getDeletedAccountReference } from './documents';
 
@@ -25,6 +26,18 @@ export function createPublicCallable<Request, Response>(
   });
 }
 
+/** An ID token stays valid for up to an hour after a deletion or a revocation of its session. */
+export async function isActiveCaller(
+  { firestore }: FunctionServices,
+  caller: Caller,
+): Promise<boolean> {
+  const [deletionMarker, isRevoked] = await Promise.all([
+    getDeletedAccountReference(firestore, caller.uid).get(),
+    isSessionRevoked(firestore, caller),
+  ]);
+  return !deletionMarker.exists && !isRevoked;
+}
+
 /** Creates a callable for signed-in users whose account is not deleted. */
 export function createUserCallable<Request, Response>(
   services: FunctionServices,
@@ -32,8 +45,7 @@ export function createUserCallable<Request, Response>(
   handleRequest: (services: FunctionServices, userId: string, data: Request) => Promise<Response>,
 ) {
   return createPublicCallable(contract, async (data, { auth }) => {
-    // An ID token stays valid for up to an hour after its account is deleted.
-    if (!auth || (await getDeletedAccountReference(services.firestore, auth.uid).get()).exists) {
+    if (!auth || !(await isActiveCaller(services, auth))) {
       throw new HttpsError('unauthenticated', `${contract.name} requires a signed-in user`);
     }
     return handleRequest(services, auth.uid, data);

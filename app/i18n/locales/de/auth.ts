@@ -32,11 +32,36 @@ export const auth: typeof en.auth = {
     hidePassword: 'Passwort verbergen',
     displayName: 'Dein Name',
     displayNameHint: 'Das sehen deine Begleiter und andere Pilger. Der Vorname genügt.',
+    code: 'Sechsstelliger Code',
   },
   refusal: {
     wrongCredentials: 'E-Mail und Passwort passen nicht zusammen.',
     emailInUse: 'Zu dieser E-Mail gibt es schon ein Konto. Melde dich an.',
     tooManyAttempts: 'Zu viele Versuche. Warte ein paar Minuten und versuche es erneut.',
     accountDisabled: 'Dieses Konto wurde gesperrt.',
+    wrongCode: 'Der Code stimmt nicht. Sieh in der neuesten E-Mail nach.',
+    codeExpired: 'Dieser Code gilt nicht mehr. Fordere einen neuen an.',
+    rateLimited: 'Zu viele Codes. Versuche es später oder nutze dein Passwort.',
+    recentSignInRequired: 'Bitte bestätige noch einmal, dass du es bist.',
+  },
+  code: {
+    title: 'Per E-Mail anmelden',
+    intro: 'Ganz ohne Passwort. Wir mailen dir einen sechsstelligen Code.',
+    link: 'Code per E-Mail',
+    send: 'Code senden',
+    sent: 'Wir haben einen Code an {{email}} gesendet. Er gilt {{minutes}} Minuten.',
+    resend: 'Neuen Code senden',
+    resent: 'Ein neuer Code ist unterwegs.',
+    confirmed: 'Deine E-Mail ist bestätigt. Wie dürfen wir dich nennen?',
+    revokedTitle: 'Wir haben dein Konto gesichert',
+    revokedMessage:
+      'Diese E-Mail war noch nie bestätigt, also hätte jeder sie registrieren können. Das bisherige Passwort und die Begleiter-Links gelten nicht mehr, andere Handys sind abgemeldet und andere Pilger sehen dich nicht. Dein Tagebuch ist unverändert.',
+    continue: 'Weiter',
+  },
+  legal: {
+    consent:
+      'Mit dem Konto akzeptierst du die Bedingungen samt Gemeinschaftsregeln und bestätigst, die Datenschutzerklärung gelesen zu haben.',
+    terms: 'Bedingungen',
+    privacy: 'Datenschutz',
   },
 };

@@ -28,11 +28,36 @@ export const auth = {
     hidePassword: 'Hide password',
     displayName: 'Your name',
     displayNameHint: 'Followers and other pilgrims see this. A first name is enough.',
+    code: 'Six-digit code',
   },
   refusal: {
     wrongCredentials: 'That email and password do not match.',
     emailInUse: 'This email already has an account. Sign in instead.',
     tooManyAttempts: 'Too many attempts. Wait a few minutes and try again.',
     accountDisabled: 'This account has been suspended.',
+    wrongCode: 'That code is not right. Check the latest email.',
+    codeExpired: 'That code no longer works. Ask for a new one.',
+    rateLimited: 'Too many codes for now. Try again later, or use your password.',
+    recentSignInRequired: 'Please confirm once more that it is you.',
+  },
+  code: {
+    title: 'Sign in by email',
+    intro: 'No password needed. We will email you a six-digit code.',
+    link: 'Email me a code',
+    send: 'Send code',
+    sent: 'We sent a code to {{email}}. It works for {{minutes}} minutes.',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+    confirmed: 'Your email is confirmed. What shall we call you?',
+    revokedTitle: 'We secured your account',
+    revokedMessage:
+      'This email had never been confirmed, so anyone could have registered it. The earlier password and follow links no longer work, other phones are signed out, and you are hidden from other pilgrims. Your journal is unchanged.',
+    continue: 'Continue',
+  },
+  legal: {
+    consent:
+      'By creating an account you accept the terms, with the community rules, and confirm you have read the privacy policy.',
+    terms: 'Terms',
+    privacy: 'Privacy',
   },
 };

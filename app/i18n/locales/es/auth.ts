@@ -31,11 +31,36 @@ export const auth: typeof en.auth = {
     hidePassword: 'Ocultar contraseña',
     displayName: 'Tu nombre',
     displayNameHint: 'Lo verán tus seguidores y otros peregrinos. Basta con el nombre.',
+    code: 'Código de seis cifras',
   },
   refusal: {
     wrongCredentials: 'El correo y la contraseña no coinciden.',
     emailInUse: 'Este correo ya tiene una cuenta. Inicia sesión.',
     tooManyAttempts: 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
     accountDisabled: 'Esta cuenta está suspendida.',
+    wrongCode: 'El código no es correcto. Revisa el último correo.',
+    codeExpired: 'Ese código ya no sirve. Pide otro.',
+    rateLimited: 'Demasiados códigos por ahora. Inténtalo más tarde o usa tu contraseña.',
+    recentSignInRequired: 'Confirma otra vez que eres tú.',
+  },
+  code: {
+    title: 'Entra por correo',
+    intro: 'Sin contraseña. Te enviaremos un código de seis cifras.',
+    link: 'Envíame un código',
+    send: 'Enviar código',
+    sent: 'Hemos enviado un código a {{email}}. Sirve durante {{minutes}} minutos.',
+    resend: 'Enviar otro código',
+    resent: 'Te hemos enviado otro código.',
+    confirmed: 'Tu correo está confirmado. ¿Cómo te llamas?',
+    revokedTitle: 'Hemos protegido tu cuenta',
+    revokedMessage:
+      'Este correo nunca se había confirmado, así que cualquiera pudo registrarlo. La contraseña y los enlaces de seguimiento anteriores ya no sirven, se ha cerrado la sesión en otros móviles y los demás peregrinos no te ven. Tu diario sigue igual.',
+    continue: 'Continuar',
+  },
+  legal: {
+    consent:
+      'Al crear una cuenta aceptas las condiciones, con las normas de la comunidad, y confirmas haber leído la política de privacidad.',
+    terms: 'Condiciones',
+    privacy: 'Privacidad',
   },
 };

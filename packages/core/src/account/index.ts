@@ -1,3 +1,7 @@
+export * from './accountDeletion';
 export * from './credentials';
 export * from './entitlements';
+export * from './legalPages';
+export * from './purchases';
+export * from './signInCode';
 export * from './user';

@@ -1,0 +1,11 @@
+import type { LegalPage } from '@vieira/core';
+import { useOpenUrl } from '../routes/useOpenUrl';
+import { useFormatter } from '../useFormatter';
+import { useServices } from '../useRuntime';
+
+export function useOpenLegalPage(): (page: LegalPage) => void {
+  const { functionClient } = useServices();
+  const { language } = useFormatter();
+  const openUrl = useOpenUrl();
+  return (page) => openUrl(`${functionClient.getFunctionUrl(`legal/${page}`)}?lang=${language}`);
+}

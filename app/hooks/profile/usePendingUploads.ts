@@ -1,0 +1,26 @@
+import { partition } from 'es-toolkit';
+import { useEffect, useMemo, useState } from 'react';
+import { countUploadItems, groupUploads } from '../../controllers/profile/pendingUploads';
+import { runInBackground } from '../../controllers/runtime/toasts';
+import type { Session } from '../../controllers/session/Session';
+import { useStore } from 'zustand';
+
+export function usePendingUploads({ queue, runtime, storage }: Session) {
+  const operationsByKey = useStore(queue.store, (state) => state.operations);
+  const [unreadableCount, setUnreadableCount] = useState(0);
+
+  useEffect(() => {
+    runInBackground(runtime, storage.countUnreadableValues().then(setUnreadableCount));
+  }, [runtime, storage]);
+
+  return useMemo(() => {
+    const operations = [...operationsByKey.values()];
+    const [failed, waiting] = partition(operations, ({ hasFailed }) => hasFailed);
+    return {
+      failedGroups: groupUploads(failed),
+      waitingGroups: groupUploads(waiting),
+      itemCount: countUploadItems(groupUploads(operations)),
+      unreadableCount,
+    };
+  }, [operationsByKey, unreadableCount]);
+}
