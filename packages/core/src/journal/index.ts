@@ -1,1 +1,6 @@
+export * from './buildWalkGpx';
 export * from './journalEntry';
+export * from './journalRows';
+export * from './trackSketch';
+export * from './walkSummary';
+export type { JournalDay, WalkJournal } from './journalDays';

@@ -1,0 +1,60 @@
+import { maxBy, orderBy, sumBy } from 'es-toolkit';
+import { getDayNumber, sumWalkedKm, type StageLog, type Walk } from '../walk';
+
+/** A stage that ends within this distance of the walk's destination has reached it. */
+const ARRIVAL_TOLERANCE_KM = 0.5;
+const STATUS_ORDER: readonly Walk['status'][] = ['active', 'paused', 'planned', 'finished'];
+
+export interface WalkSummary {
+  km: number;
+  ascentM: number;
+  /** Includes rest days. 0 before the walk starts. */
+  dayCount: number;
+  /** Null until the walk is finished. */
+  endDate: string | null;
+  outcome: 'reached' | 'partial' | 'unrecorded';
+  /** The destination if it was reached, otherwise the end of the last stage or the start. */
+  reachedName: string;
+}
+
+/** Returns the last day of a finished walk: that of its last stage, however late it was closed. */
+export function getWalkEndDate(walk: Walk, stageLogs: readonly StageLog[]): string | null {
+  if (walk.status !== 'finished') return null;
+  return maxBy(stageLogs, ({ endedAt }) => endedAt)?.date ?? walk.finishDate;
+}
+
+function getOutcome(
+  walk: Walk,
+  stageLogs: readonly StageLog[],
+): Pick<WalkSummary, 'outcome' | 'reachedName'> {
+  const lastLog = maxBy(stageLogs, ({ endedAt }) => endedAt);
+  if (!lastLog) return { outcome: 'unrecorded', reachedName: walk.startName };
+  return stageLogs.some(({ endKm }) => endKm >= walk.endKm - ARRIVAL_TOLERANCE_KM)
+    ? { outcome: 'reached', reachedName: walk.endName }
+    : { outcome: 'partial', reachedName: lastLog.endName };
+}
+
+/** The figures that the walk list, the journal and the recap share. */
+export function summarizeWalk(
+  walk: Walk,
+  stageLogs: readonly StageLog[],
+  today: string,
+): WalkSummary {
+  const endDate = getWalkEndDate(walk, stageLogs);
+  return {
+    km: sumWalkedKm(walk, stageLogs),
+    ascentM: sumBy(stageLogs, ({ ascentM }) => ascentM),
+    dayCount: getDayNumber(walk, endDate ?? today) ?? 0,
+    endDate,
+    ...getOutcome(walk, stageLogs),
+  };
+}
+
+/** Orders walks in progress, then planned, then finished ones, each newest first. */
+export function sortWalks(walks: readonly Walk[]): Walk[] {
+  return orderBy(
+    walks,
+    [({ status }) => STATUS_ORDER.indexOf(status), (walk) => walk.startedAt ?? walk.createdAt],
+    ['asc', 'desc'],
+  );
+}
