@@ -1,3 +1,88 @@
 import type * as en from '../en';
 
-export const builder: typeof en.builder = {};
+export const builder: typeof en.builder = {
+  newTitle: 'Tu ruta',
+  editTitle: 'Editar la ruta',
+  emptySubtitle: 'Dibújala o impórtala',
+  summary_one: '{{distance}} · {{count}} etapa',
+  summary_other: '{{distance}} · {{count}} etapas',
+  mapLabel: 'Mapa para dibujar tu ruta',
+  undo: 'Deshacer',
+  showRoute: 'Ver toda la ruta',
+  showPosition: 'Ver mi posición',
+  tool: {
+    draw: 'Añadir puntos',
+    split: 'Dividir etapas',
+  },
+  hint: {
+    start: 'Toca donde empieza tu ruta',
+    draw: 'Toca para añadir un punto, o toca un punto para cambiarlo.',
+    split: 'Toca la línea donde quieras pasar la noche.',
+    move: 'Toca el mapa para llevar allí este punto.',
+    next: 'Ahora toca el siguiente punto',
+    straightLines: 'Los puntos se unen con rectas: acerca el mapa y añade uno en cada giro.',
+    stages: 'Termina una etapa donde vayas a dormir',
+  },
+  waypoint: {
+    title: 'Punto {{number}} de {{total}}',
+    remove: 'Quitar el punto',
+    deselect: 'Deseleccionar el punto',
+  },
+  stage: {
+    title: 'Etapa {{order}}',
+    detail: '{{distance}} desde {{start}}',
+    end: 'Fin de etapa',
+    edit: 'Editar la etapa',
+    endName: '¿Dónde termina?',
+    merge: 'Unir con la etapa siguiente',
+  },
+  defaults: {
+    route: 'Mi ruta',
+    start: 'Salida',
+    stop: 'Parada {{order}}',
+  },
+  save: {
+    title: 'Ponle nombre a tu ruta',
+    name: 'Nombre de la ruta',
+    startName: 'Empieza en',
+    endName: 'Termina en',
+    action: 'Guardar la ruta',
+    walksKept: 'Los caminos que ya tienes en esta ruta conservan el trazado anterior.',
+    done: 'Ruta guardada',
+  },
+  reset: {
+    action: 'Empezar de nuevo',
+    title: '¿Empezar de nuevo?',
+    message: 'Se borrarán los puntos y nombres que no hayas guardado.',
+  },
+  gpx: {
+    import: 'Importar un archivo GPX',
+    reading: 'Leyendo tu archivo…',
+    failed: 'No se ha importado el archivo',
+    refusal: {
+      fileTooLarge: 'Ocupa más de {{maxSizeMb}} MB. Expórtalo con menos puntos.',
+      notGpx: 'No es un archivo GPX. Elige uno que termine en .gpx.',
+      unsupportedEncoding: 'Su codificación no es compatible. Vuelve a exportarlo como UTF-8.',
+      malformedXml: 'Está dañado o incompleto. Vuelve a descargarlo o exportarlo.',
+      invalidCoordinates: 'Algunos puntos tienen coordenadas no válidas.',
+      noLine: 'No contiene ningún track ni ruta.',
+      tooManyStages: 'Tiene más de {{maxStageCount}} tramos separados.',
+      unreadable: 'No se ha podido abrir. Guárdalo en este teléfono y vuelve a intentarlo.',
+    },
+  },
+  refusal: {
+    tooManyWaypoints: 'Una ruta puede tener como máximo {{maxWaypointCount}} puntos.',
+    tooFewWaypoints: 'Añade al menos dos puntos.',
+    tooManyStages: 'Una ruta puede tener como máximo {{maxStageCount}} etapas.',
+    emptyStage: 'Una etapa no tiene longitud. Mueve o quita su último punto.',
+    nameTooLong: 'Uno de los nombres es demasiado largo.',
+  },
+  menu: {
+    editDetail: 'Cambia el trazado, las etapas y los nombres',
+    delete: 'Eliminar la ruta',
+    deleteTitle: '¿Eliminar esta ruta?',
+    deleteMessage:
+      'Se quitará de tus rutas en todos tus teléfonos. Tus caminos por ella seguirán en tu diario.',
+    deleted: 'Ruta eliminada',
+  },
+};

@@ -1,3 +1,88 @@
 import type * as en from '../en';
 
-export const builder: typeof en.builder = {};
+export const builder: typeof en.builder = {
+  newTitle: 'Il tuo percorso',
+  editTitle: 'Modifica il percorso',
+  emptySubtitle: 'Disegnalo o importalo',
+  summary_one: '{{distance}} · {{count}} tappa',
+  summary_other: '{{distance}} · {{count}} tappe',
+  mapLabel: 'Mappa per disegnare il percorso',
+  undo: 'Annulla l’ultima modifica',
+  showRoute: 'Mostra tutto il percorso',
+  showPosition: 'Mostra la mia posizione',
+  tool: {
+    draw: 'Aggiungi punti',
+    split: 'Dividi tappe',
+  },
+  hint: {
+    start: 'Tocca dove inizia il percorso',
+    draw: 'Tocca per aggiungere un punto, o toccane uno per modificarlo.',
+    split: 'Tocca la linea dove vuoi passare la notte.',
+    move: 'Tocca la mappa per spostare lì questo punto.',
+    next: 'Ora tocca il punto successivo',
+    straightLines: 'I punti sono uniti da linee rette: ingrandisci e aggiungine uno a ogni svolta.',
+    stages: 'Chiudi una tappa dove dormirai',
+  },
+  waypoint: {
+    title: 'Punto {{number}} di {{total}}',
+    remove: 'Rimuovi il punto',
+    deselect: 'Deseleziona il punto',
+  },
+  stage: {
+    title: 'Tappa {{order}}',
+    detail: '{{distance}} da {{start}}',
+    end: 'Fine tappa',
+    edit: 'Modifica la tappa',
+    endName: 'Dove finisce?',
+    merge: 'Unisci alla tappa successiva',
+  },
+  defaults: {
+    route: 'Il mio percorso',
+    start: 'Partenza',
+    stop: 'Sosta {{order}}',
+  },
+  save: {
+    title: 'Dai un nome al percorso',
+    name: 'Nome del percorso',
+    startName: 'Parte da',
+    endName: 'Arriva a',
+    action: 'Salva il percorso',
+    walksKept: 'I cammini che hai già su questo percorso mantengono il tracciato precedente.',
+    done: 'Percorso salvato',
+  },
+  reset: {
+    action: 'Ricomincia',
+    title: 'Ricominciare?',
+    message: 'I punti e i nomi non salvati saranno cancellati.',
+  },
+  gpx: {
+    import: 'Importa un file GPX',
+    reading: 'Lettura del file…',
+    failed: 'Il file non è stato importato',
+    refusal: {
+      fileTooLarge: 'Supera i {{maxSizeMb}} MB. Esportalo con meno punti.',
+      notGpx: 'Non è un file GPX. Scegline uno che finisca in .gpx.',
+      unsupportedEncoding: 'La codifica del testo non è supportata. Esportalo di nuovo in UTF-8.',
+      malformedXml: 'È danneggiato o incompleto. Scaricalo o esportalo di nuovo.',
+      invalidCoordinates: 'Alcuni punti hanno coordinate non valide.',
+      noLine: 'Non contiene tracce né percorsi.',
+      tooManyStages: 'Ha più di {{maxStageCount}} tratti separati.',
+      unreadable: 'Impossibile aprirlo. Salvalo su questo telefono e riprova.',
+    },
+  },
+  refusal: {
+    tooManyWaypoints: 'Un percorso può avere al massimo {{maxWaypointCount}} punti.',
+    tooFewWaypoints: 'Aggiungi almeno due punti.',
+    tooManyStages: 'Un percorso può avere al massimo {{maxStageCount}} tappe.',
+    emptyStage: 'Una tappa ha lunghezza zero. Sposta o rimuovi l’ultimo punto.',
+    nameTooLong: 'Uno dei nomi è troppo lungo.',
+  },
+  menu: {
+    editDetail: 'Cambia tracciato, tappe e nomi',
+    delete: 'Elimina il percorso',
+    deleteTitle: 'Eliminare questo percorso?',
+    deleteMessage:
+      'Sarà rimosso dai tuoi percorsi su tutti i telefoni. I tuoi cammini restano nel diario.',
+    deleted: 'Percorso eliminato',
+  },
+};

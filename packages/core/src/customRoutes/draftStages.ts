@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import * as z from 'zod';
 import { normalizeText } from '../common';
-import type { RouteLine } from '../geometry';
+import type { Coordinates, RouteLine } from '../geometry';
 import {
   customRouteFieldsSchema,
   MAX_CUSTOM_STAGE_COUNT,
@@ -45,6 +45,16 @@ export function measureDraftKm(draft: RouteDraft): number {
 export function buildDraftLine(draft: RouteDraft): RouteLine | null {
   const paths = listPaths(draft);
   return paths.length === 0 ? null : buildRouteLine(joinPoints(paths.map(decodePath)));
+}
+
+/** Returns one line for each connected part of the draft. An imported file may have gaps. */
+export function listDraftSegments(draft: RouteDraft): Coordinates[][] {
+  const segments: Coordinates[][] = [];
+  for (const { coordinates, path } of draft.waypoints) {
+    if (!path) segments.push([coordinates]);
+    else for (const { lon, lat } of decodePath(path).slice(1)) segments.at(-1)?.push([lon, lat]);
+  }
+  return segments.filter((segment) => segment.length > 1);
 }
 
 /** Lists the stages, including a last one that has not been ended yet. */

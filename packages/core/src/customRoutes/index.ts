@@ -15,6 +15,7 @@ export * from './importGpx';
 export { parseGpx, type ParsedGpx } from './parseGpx';
 export {
   createDraftFromRoute,
+  draftNameSchema,
   EMPTY_ROUTE_DRAFT,
   MAX_DRAFT_WAYPOINT_COUNT,
   ROUTE_DRAFT_REFUSAL_REASONS,

@@ -1,7 +1,8 @@
 import { windowed } from 'es-toolkit';
 import * as z from 'zod';
-import { createRefusal, idSchema, type AppError } from '../common';
+import { createRefusal, createTextSchema, idSchema, type AppError } from '../common';
 import { latitudeSchema, longitudeSchema, type Coordinates } from '../geometry';
+import { MAX_LOCATION_NAME_LENGTH } from '../walk';
 import type { CustomRoute } from './customRoute';
 import { hasGapBetween } from './editPath';
 import {
@@ -32,6 +33,8 @@ const draftWaypointSchema = z.object({
   stageEndName: z.string(),
 });
 export type DraftWaypoint = z.infer<typeof draftWaypointSchema>;
+
+export const draftNameSchema = createTextSchema(0, MAX_LOCATION_NAME_LENGTH);
 
 /** Names are stored as typed and validated on save. A blank name stands for the default name. */
 export const routeDraftSchema = z.object({
