@@ -1,3 +1,7 @@
-// SKELETON(follow)
 import type { Feature } from '../runtime/Runtime';
-export const followersFeature: Feature = {};
+import { removePushToken, watchPushRegistration } from './pushRegistration';
+
+export const followersFeature: Feature = {
+  startRuntime: watchPushRegistration,
+  prepareSignOut: removePushToken,
+};

@@ -1,10 +1,19 @@
-// SKELETON(follow)
+import { systemClock } from '@vieira/core';
 import type { App } from 'firebase-admin/app';
+import { getMessaging } from 'firebase-admin/messaging';
 import type { GetSetting } from '../common/settings';
+import { createApnsSender } from './createApnsSender';
+import { createFcmSender } from './createFcmSender';
 import type { PushSender } from './PushSender';
-export function createPlatformPushSender(_dependencies: {
+
+export function createPlatformPushSender(dependencies: {
   app: App;
   getSetting: GetSetting;
 }): PushSender {
-  return {};
+  const fcmSender = createFcmSender(getMessaging(dependencies.app));
+  const apnsSender = createApnsSender({ getSetting: dependencies.getSetting, clock: systemClock });
+  return {
+    sendPush: (token, message) =>
+      (token.provider === 'fcm' ? fcmSender : apnsSender).sendPush(token, message),
+  };
 }

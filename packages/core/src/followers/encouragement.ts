@@ -3,6 +3,8 @@ import { createTextSchema, idSchema, ownedRecordSchema, timestampSchema } from '
 
 export const MAX_SENDER_NAME_LENGTH = 40;
 export const MAX_ENCOURAGEMENT_LENGTH = 500;
+/** For each link, in any 24 hours. */
+export const MAX_ENCOURAGEMENTS_PER_DAY = 30;
 
 export const encouragementSchema = ownedRecordSchema.extend({
   walkId: idSchema,

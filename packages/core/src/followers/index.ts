@@ -1,2 +1,4 @@
 export * from './encouragement';
 export * from './followInvite';
+export * from './followStatus';
+export * from './push';

@@ -1,0 +1,80 @@
+import { clamp } from 'es-toolkit';
+import { MAP_HEIGHT, MAP_WIDTH, type MapPoint } from './mapViewport';
+
+/** In marker units, which CSS scales to about one pixel. */
+const CHARACTER_WIDTH = 6.6;
+const LABEL_HEIGHT = 16;
+const LABEL_OFFSET = 21;
+const MARKER_SIZE = 12;
+const EDGE_MARGIN = 6;
+const MAX_LABEL_LENGTH = 28;
+
+export interface LabelRequest {
+  text: string;
+  point: MapPoint;
+}
+
+export interface PlacedLabel extends LabelRequest {
+  /** From `point` to the centre of the text, in marker units. */
+  offset: MapPoint;
+}
+
+interface Box {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+function isOverlapping(first: Box, second: Box): boolean {
+  return (
+    Math.abs(first.x - second.x) * 2 < first.width + second.width &&
+    Math.abs(first.y - second.y) * 2 < first.height + second.height
+  );
+}
+
+function truncateLabel(text: string): string {
+  const characters = Array.from(text);
+  if (characters.length <= MAX_LABEL_LENGTH) return text;
+  return `${characters.slice(0, MAX_LABEL_LENGTH - 1).join('')}…`;
+}
+
+/**
+ * Puts each label above or below its point, in order of priority, for markers drawn at `scale`.
+ * A label is dropped if it repeats another, or if both positions overlap a label or a marker. The
+ * first label may overlap markers.
+ */
+export function placeLabels(requests: readonly LabelRequest[], scale: number): PlacedLabel[] {
+  const markerSize = MARKER_SIZE * scale;
+  const occupiedBoxes: Box[] = requests.map(({ point: [x, y] }) => ({
+    x,
+    y,
+    width: markerSize,
+    height: markerSize,
+  }));
+  const labels: PlacedLabel[] = [];
+
+  for (const request of requests) {
+    const text = truncateLabel(request.text);
+    const [pointX, pointY] = request.point;
+    const isVisible = pointX >= 0 && pointX <= MAP_WIDTH && pointY >= 0 && pointY <= MAP_HEIGHT;
+    if (!isVisible || labels.some((label) => label.text === text)) continue;
+
+    const width = (text.length * CHARACTER_WIDTH + 2 * EDGE_MARGIN) * scale;
+    const x = clamp(pointX, width / 2, MAP_WIDTH - width / 2);
+    const box = [-LABEL_OFFSET, LABEL_OFFSET]
+      .map((offsetY) => ({ x, y: pointY + offsetY * scale, width, height: LABEL_HEIGHT * scale }))
+      .find(
+        (candidate) =>
+          labels.length === 0 || !occupiedBoxes.some((other) => isOverlapping(candidate, other)),
+      );
+    if (!box) continue;
+    occupiedBoxes.push(box);
+    labels.push({
+      text,
+      point: request.point,
+      offset: [Math.round((box.x - pointX) / scale), Math.round((box.y - pointY) / scale)],
+    });
+  }
+  return labels;
+}
