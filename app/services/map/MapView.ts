@@ -26,7 +26,8 @@ export interface MapMarker {
   isHighlighted?: boolean;
 }
 
-export type MapCamera = { bounds: Bounds } | { center: Coordinates; zoom: number };
+/** Without `zoom`, the map keeps its current zoom. */
+export type MapCamera = { bounds: Bounds } | { center: Coordinates; zoom?: number };
 
 export interface MapViewProps {
   accessibilityLabel: string;

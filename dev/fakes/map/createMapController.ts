@@ -32,7 +32,7 @@ function applyCameraTarget(map: MapLibreMap, target: CameraTarget, duration: num
     // `padding` would persist and add to that of a later fitBounds.
     map.easeTo({
       center: target.center,
-      zoom: target.zoom,
+      zoom: target.zoom ?? map.getZoom(),
       offset: [0, (top - bottom) / 2],
       duration,
     });

@@ -1,3 +1,93 @@
 import type * as en from '../en';
 
-export const map: typeof en.map = {};
+export const map: typeof en.map = {
+  label: 'Mapa: {{name}}',
+  changeRoute: 'Cambiar de ruta: {{name}}',
+  showRoute: 'Ver la ruta completa',
+  showPosition: 'Ver mi posición',
+  showOnMap: 'Ver en el mapa',
+  longPressHint: 'Mantén pulsado para añadir un lugar',
+  offlineHint:
+    'Sin cobertura y sin el mapa de esta ruta descargado. El trazado y los puntos siguen disponibles.',
+  picker: {
+    title: 'Elige una ruta',
+    summary: '{{distance}} desde {{startName}}',
+    currentWalk: 'Tu camino actual',
+    locked: 'Bloqueada',
+  },
+  filter: {
+    hostels: 'Albergues',
+    water: 'Agua',
+    food: 'Comida',
+    places: 'Mis lugares',
+    photos: 'Fotos',
+    posts: 'Avisos',
+  },
+  pin: {
+    hostel: 'Albergue de peregrinos',
+    hostelDetails: 'Ver el albergue',
+    water: 'Agua potable',
+    food: 'Comida y bebida',
+    waterAdvice: 'Las fuentes pueden estar secas o cerradas. Lleva agua hasta la siguiente.',
+    foodAdvice: 'Los horarios varían, sobre todo en domingo y fuera de temporada.',
+    stage: 'Etapa {{order}} · {{distance}} antes de {{endName}}',
+    photo: 'Tu foto',
+    openPhoto: 'Abrir foto',
+  },
+  location: {
+    nearVillage: 'Cerca de {{name}}',
+    onRoute: 'en la ruta',
+    offRoute: 'a {{distance}} de la ruta',
+  },
+  placeType: {
+    water: 'Agua',
+    food: 'Comida',
+    shelter: 'Refugio',
+    other: 'Otro',
+  },
+  form: {
+    addTitle: 'Añadir un lugar',
+    addHere: 'Añadir un lugar en mi posición',
+    editTitle: 'Editar lugar',
+    type: 'Tipo de lugar',
+    name: 'Nombre',
+    namePlaceholder: {
+      water: 'Fuente junto al roble',
+      food: 'El bar de la buena tortilla',
+      shelter: 'Pórtico de la iglesia',
+      other: 'Vistas al valle',
+    },
+    note: 'Nota',
+    notePlaceholder: '¿Algo que quieras recordar?',
+    save: 'Guardar lugar',
+    signIn: 'Inicia sesión para guardar',
+  },
+  place: {
+    private: 'Solo tú puedes ver este lugar',
+    shared: 'En el diario de este camino y visible para tus seguidores',
+    saved: 'Lugar guardado',
+    deleted: 'Lugar eliminado',
+    deleteTitle: '¿Eliminar «{{name}}»?',
+    deletePrivate: 'El lugar y su nota desaparecerán de tu mapa. No se puede deshacer.',
+    deleteShared:
+      'El lugar y su nota desaparecerán de tu mapa, de tu diario y de la página de tus seguidores. No se puede deshacer.',
+    delete: 'Eliminar lugar',
+  },
+  sync: {
+    pending: 'Pendiente de subir',
+    failed: 'No se ha subido',
+    failure: 'Este lugar está guardado en tu móvil, pero no se ha podido subir.',
+    review: 'Revisar subidas',
+  },
+  list: {
+    title: 'Mis lugares',
+    count_one: '{{count}} lugar',
+    count_other: '{{count}} lugares',
+    emptyTitle: 'Guarda tus hallazgos',
+    emptyMessage:
+      'Una fuente fresca, un buen bar, un pórtico seco: mantén pulsado el mapa para guardarlo.',
+    openMap: 'Abrir el mapa',
+    offline: 'Sin cobertura. Los cambios se guardan en tu móvil y se subirán después.',
+  },
+  locating: 'Buscando tu posición…',
+};

@@ -1,3 +1,93 @@
 import type * as en from '../en';
 
-export const map: typeof en.map = {};
+export const map: typeof en.map = {
+  label: 'Mappa: {{name}}',
+  changeRoute: 'Cambia percorso: {{name}}',
+  showRoute: 'Mostra tutto il percorso',
+  showPosition: 'Mostra la mia posizione',
+  showOnMap: 'Mostra sulla mappa',
+  longPressHint: 'Tieni premuto per aggiungere un luogo',
+  offlineHint:
+    'Non c’è campo e la mappa di questo percorso non è scaricata. Tracciato e punti restano disponibili.',
+  picker: {
+    title: 'Scegli un percorso',
+    summary: '{{distance}} da {{startName}}',
+    currentWalk: 'Il tuo cammino in corso',
+    locked: 'Bloccato',
+  },
+  filter: {
+    hostels: 'Ostelli',
+    water: 'Acqua',
+    food: 'Cibo',
+    places: 'I miei luoghi',
+    photos: 'Foto',
+    posts: 'Annunci',
+  },
+  pin: {
+    hostel: 'Ostello per pellegrini',
+    hostelDetails: 'Dettagli dell’ostello',
+    water: 'Acqua potabile',
+    food: 'Cibo e bevande',
+    waterAdvice: 'Le fontane possono essere secche o chiuse. Porta acqua fino alla successiva.',
+    foodAdvice: 'Gli orari variano, soprattutto la domenica e fuori stagione.',
+    stage: 'Tappa {{order}} · {{distance}} prima di {{endName}}',
+    photo: 'La tua foto',
+    openPhoto: 'Apri la foto',
+  },
+  location: {
+    nearVillage: 'Vicino a {{name}}',
+    onRoute: 'sul percorso',
+    offRoute: 'a {{distance}} dal percorso',
+  },
+  placeType: {
+    water: 'Acqua',
+    food: 'Cibo',
+    shelter: 'Riparo',
+    other: 'Altro',
+  },
+  form: {
+    addTitle: 'Aggiungi un luogo',
+    addHere: 'Aggiungi un luogo nella mia posizione',
+    editTitle: 'Modifica il luogo',
+    type: 'Tipo di luogo',
+    name: 'Nome',
+    namePlaceholder: {
+      water: 'Fontana sotto la quercia',
+      food: 'Il bar della buona tortilla',
+      shelter: 'Portico della chiesa',
+      other: 'Vista sulla valle',
+    },
+    note: 'Nota',
+    notePlaceholder: 'Qualcosa da ricordare?',
+    save: 'Salva il luogo',
+    signIn: 'Accedi per salvare',
+  },
+  place: {
+    private: 'Solo tu puoi vedere questo luogo',
+    shared: 'Nel diario di questo cammino, visibile a chi ti segue',
+    saved: 'Luogo salvato',
+    deleted: 'Luogo eliminato',
+    deleteTitle: 'Eliminare «{{name}}»?',
+    deletePrivate: 'Il luogo e la sua nota spariranno dalla tua mappa. Non si può annullare.',
+    deleteShared:
+      'Il luogo e la sua nota spariranno dalla mappa, dal diario e dalla pagina di chi ti segue. Non si può annullare.',
+    delete: 'Elimina il luogo',
+  },
+  sync: {
+    pending: 'In attesa di caricamento',
+    failed: 'Non caricato',
+    failure: 'Il luogo è salvato sul telefono, ma non è stato possibile caricarlo.',
+    review: 'Controlla i caricamenti',
+  },
+  list: {
+    title: 'I miei luoghi',
+    count_one: '{{count}} luogo',
+    count_other: '{{count}} luoghi',
+    emptyTitle: 'Conserva le tue scoperte',
+    emptyMessage:
+      'Una fontana fresca, un buon bar, un portico asciutto: tieni premuto sulla mappa per salvarlo.',
+    openMap: 'Apri la mappa',
+    offline: 'Non c’è campo. Le modifiche restano sul telefono e verranno caricate dopo.',
+  },
+  locating: 'Cerco la tua posizione…',
+};

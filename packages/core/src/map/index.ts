@@ -1,1 +1,4 @@
+export * from './offlineRegion';
 export * from './place';
+export * from './placeLocation';
+export * from './tiles';

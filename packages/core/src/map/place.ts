@@ -24,3 +24,7 @@ export const placeSchema = ownedRecordSchema.extend({
   createdAt: timestampSchema,
 });
 export type Place = z.infer<typeof placeSchema>;
+
+/** The fields that the owner writes and can edit. */
+export const placeDetailsSchema = placeSchema.pick({ name: true, type: true, note: true });
+export type PlaceDetails = z.infer<typeof placeDetailsSchema>;
