@@ -1,5 +1,131 @@
-// SKELETON(walk)
-import { Screen, ScreenHeader } from '../components/Common';
-export function StageSummaryScreen() {
-  return <Screen header={<ScreenHeader title="StageSummary" dismissal="back" />}>{null}</Screen>;
+import { getDayNumber, type StageLog, type Walk } from '@vieira/core';
+import { compact, sumBy } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Button,
+  Card,
+  Column,
+  HeroScreen,
+  Icon,
+  ListCard,
+  ListRow,
+  MissingContentScreen,
+  Notice,
+  Pill,
+  Row,
+} from '../components/Common';
+import { RouteCover } from '../components/Covers/RouteCover';
+import { EditOvernightStopSheet } from '../components/Walk/EditOvernightStopSheet';
+import { HealthStatus } from '../components/Walk/HealthStatus';
+import { StageTotals } from '../components/Walk/StageTotals';
+import { StageTrackMap } from '../components/Walk/StageTrackMap';
+import { WalkProgress } from '../components/Walk/WalkProgress';
+import { getRecordKey } from '../controllers/sync/uploadRecord';
+import { useFormatter } from '../hooks/useFormatter';
+import { useRecord, useWalkRecords } from '../hooks/useRecords';
+import { useSyncStatus } from '../hooks/useSyncStatus';
+import type { ScreenProps } from '../navigation/types';
+
+function SummaryHeading({ walk, stageLog }: { walk: Walk; stageLog: StageLog }) {
+  const { t } = useTranslation(['walk', 'common']);
+  const { formatDate } = useFormatter();
+  const syncStatus = useSyncStatus(getRecordKey('stageLogs', stageLog.id));
+  const dayNumber = getDayNumber(walk, stageLog.date);
+  const dayText = dayNumber !== null && t('day', { number: dayNumber });
+  return (
+    <Column gap="xs">
+      <Row wrap>
+        <Pill tone="success" icon="checkmark-circle" label={t('summary.title')} />
+        {syncStatus !== 'synced' && (
+          <Pill
+            tone={syncStatus === 'failed' ? 'danger' : 'warning'}
+            icon="cloud-upload"
+            label={t(`summary.${syncStatus}`)}
+          />
+        )}
+      </Row>
+      <AppText role="heading" variant="title">
+        {t('common:fromTo', { from: stageLog.startName, to: stageLog.endName })}
+      </AppText>
+      <AppText variant="caption" color="textMuted">
+        {compact([dayText, formatDate(stageLog.date, 'long')]).join(' · ')}
+      </AppText>
+    </Column>
+  );
+}
+
+export function StageSummaryScreen({ route: { params }, navigation }: ScreenProps<'StageSummary'>) {
+  const { t } = useTranslation('walk');
+  const stageLog = useRecord('stageLogs', params.stageLogId);
+  const walk = useRecord('walks', stageLog?.walkId);
+  const stageLogs = useWalkRecords('stageLogs', walk?.id);
+  const [isEditing, setIsEditing] = useState(false);
+  if (!stageLog || !walk) return <MissingContentScreen />;
+
+  const { walkId, date } = stageLog;
+  const hasTrack = stageLog.track !== '';
+  const logsToDate = stageLogs.filter(({ endedAt }) => endedAt <= stageLog.endedAt);
+  const isFinalStage = walk.status === 'finished' && logsToDate.length === stageLogs.length;
+
+  // `popTo` returns to a journal that is already open, and otherwise replaces this screen.
+  const footer = (
+    <>
+      <Button
+        grow
+        variant="tonal"
+        icon="create-outline"
+        label={t('summary.write')}
+        onPress={() => navigation.navigate('EntryEditor', { walkId, date })}
+      />
+      <Button
+        grow
+        label={isFinalStage ? t('finish.openRecap') : t('active.openJournal')}
+        onPress={() => navigation.popTo(isFinalStage ? 'Recap' : 'WalkJournal', { walkId })}
+      />
+    </>
+  );
+
+  return (
+    <HeroScreen
+      title={stageLog.endName}
+      heroKind={hasTrack ? 'map' : 'image'}
+      heroHeight={210}
+      hero={
+        hasTrack ? (
+          <StageTrackMap stageLog={stageLog} />
+        ) : (
+          <RouteCover routeId={walk.routeId} variant="hero" />
+        )
+      }
+      footer={footer}
+    >
+      <SummaryHeading walk={walk} stageLog={stageLog} />
+      {!hasTrack && <Notice tone="warning" message={t('summary.noTrack')} />}
+      <StageTotals stageLog={stageLog} />
+      <ListCard>
+        <ListRow
+          icon="moon"
+          title={stageLog.overnightPlace}
+          subtitle={t('overnight.label')}
+          trailing={<Icon name="pencil" size={18} color="textMuted" />}
+          onPress={() => setIsEditing(true)}
+        />
+      </ListCard>
+      <Card>
+        <WalkProgress
+          walk={walk}
+          kmAlong={stageLog.endKm}
+          walkedKm={sumBy(logsToDate, ({ km }) => km)}
+        />
+      </Card>
+      <HealthStatus stageLog={stageLog} />
+      <EditOvernightStopSheet
+        stageLog={stageLog}
+        isOpen={isEditing}
+        onClose={() => setIsEditing(false)}
+      />
+    </HeroScreen>
+  );
 }

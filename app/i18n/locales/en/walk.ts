@@ -1,1 +1,200 @@
-export const walk = {};
+export const walk = {
+  access: {
+    undetermined: {
+      title: 'Vieira needs your location',
+      message: 'Your phone will ask next. Choose precise location, while using the app.',
+    },
+    denied: {
+      title: 'Location is not allowed',
+      message: 'Vieira cannot tell where you are. In Settings, allow location while using the app.',
+    },
+    approximate: {
+      title: 'Precise location is off',
+      message:
+        'An approximate location can be kilometres out. In Settings, turn on precise location for Vieira.',
+    },
+    servicesOff: {
+      title: 'Location is switched off',
+      message: 'Location is off for the whole phone. Turn it on in Settings, then come back.',
+    },
+    continue: 'Continue',
+    notNow: 'Not now',
+    noFix: 'Your position could not be found. Try again under open sky.',
+  },
+  disclosure: {
+    recording: {
+      title: 'Records with the screen off',
+      message:
+        'Vieira collects your location to record your stage, also in the background. It stops when you pause or end the stage.',
+    },
+    followers: {
+      title: 'Your track is private',
+      message:
+        'It is saved to your account. People you invite see your progress, overnight stops and photos.',
+    },
+    trail: {
+      title: 'Hidden from other pilgrims',
+      message:
+        'They see your position, rounded to 500 m, only if you turn that on or write a post.',
+    },
+    position: {
+      title: 'Shows where you are',
+      message: 'Vieira looks up your position while this screen is open. Nothing is recorded.',
+    },
+  },
+  notification: {
+    title: 'Recording your stage',
+    body: 'Open Vieira to pause or end it.',
+  },
+  start: {
+    title: 'Start walk',
+    from: 'Start · km {{km}}',
+    to: 'Finish · km {{km}}',
+    popular: 'Popular starts',
+    chooseStart: 'Where do you start?',
+    chooseEnd: 'Where do you finish?',
+    search: 'Search towns and villages',
+    noMatch: 'No place on this part of the route has that name.',
+    stages: 'Stages',
+    yourStages: 'Your stages',
+    stagesDetail: 'End each day where you like',
+    now: 'Start now',
+    later: 'Save for later',
+    saved: 'Saved in your Journal as a planned walk',
+    signInTitle: 'Sign in to walk',
+    signInMessage: 'Your stages are saved to your account.',
+    dailyAverage: 'A day',
+    compostela: {
+      eligible: 'Long enough for the Compostela, which asks for 100 km on foot.',
+      tooShort: 'The Compostela asks for at least 100 km on foot.',
+    },
+  },
+  switchWalk: {
+    title: 'Pause your other walk?',
+    message:
+      'You are already walking from {{from}} to {{to}}. That walk keeps everything, and you can resume it from your Journal.',
+    confirm: 'Pause it and start',
+  },
+  phase: {
+    planned: 'Planned',
+    recording: 'Recording',
+    notRecording: 'Not recording',
+    paused: 'Paused',
+    betweenStages: 'Between stages',
+  },
+  stats: {
+    distance: 'Distance',
+    time: 'Time',
+    pace: 'min / km',
+    ascent: 'Ascent',
+  },
+  day: 'Day {{number}}',
+  distanceTo: '{{distance}} to {{place}}',
+  distanceFrom: '{{distance}} from {{place}}',
+  active: {
+    map: 'Map of today’s stage',
+    minimize: 'Minimise',
+    recenter: 'Centre the map',
+    firstStage: 'First stage',
+    nextStage: 'Next stage',
+    about: 'about {{time}}',
+    arrived: 'You have reached {{place}}',
+    water: 'Water {{distance}}',
+    food: 'Food {{distance}}',
+    following_one: '{{count}} following',
+    following_other: '{{count}} following',
+    invite: 'Invite family',
+    addPhoto: 'Add photo',
+    stamp: 'Stamp',
+    post: 'Post',
+    pause: 'Pause',
+    resume: 'Resume',
+    startStage: 'Start today’s stage',
+    openJournal: 'Open journal',
+    stageGuide: 'Stage guide and forecast',
+    pauseWalk: 'Pause walk',
+    pauseWalkDetail: 'For a longer break, until your next stage',
+  },
+  notice: {
+    noSignal: 'No usable GPS signal for two minutes. Recording continues by itself under open sky.',
+    task: 'Your phone did not start the GPS.',
+    storage: 'Your phone is full. Free some space to keep recording.',
+    offRouteTitle: 'You are off the route',
+    offRoute: 'The way is {{distance}} away. Check the map and look for the last waymark.',
+    otherPhoneTitle: 'A stage is open on another phone',
+    otherPhone:
+      'End it there to keep its {{distance}}. You can start a new stage here at any time.',
+    offline: 'No connection. Your walk is saved on this phone and uploads later.',
+  },
+  hostels: {
+    next: 'Next hostel',
+    title: 'Hostels near you',
+    subtitle: 'Those listed as closed today are left out.',
+    ahead: '{{distance}} ahead',
+    behind: '{{distance}} back',
+    here: 'Here',
+  },
+  emergency: {
+    title: 'Emergency',
+    subtitle: '112 is free and uses any available network.',
+    call: 'Call 112',
+    readOut: 'Read this to the operator',
+    measured: 'Measured {{age}}',
+    copy: 'Copy my position',
+    locate: 'Find my position',
+    unknown:
+      'Your position is not known yet. Tell the operator your route and the last village you passed.',
+  },
+  endStage: {
+    action: 'End stage',
+    title: 'Where are you sleeping?',
+    save: 'Save stage',
+    finishes: 'This is your destination. Ending this stage finishes your walk.',
+    saveAndFinish: 'Save and finish walk',
+  },
+  overnight: {
+    label: 'Overnight stop',
+    placeholder: 'Village, hostel or any other place',
+    showAll: 'Show all {{count}} places',
+    editTitle: 'Where did you sleep?',
+  },
+  discard: {
+    action: 'Discard this stage',
+    title: 'Discard this stage?',
+    message: 'Its track and its {{distance}} will be lost. Photos, stamps and earlier stages stay.',
+  },
+  finish: {
+    action: 'Finish walk',
+    title: 'Finish this walk?',
+    message:
+      'Everything you have walked is kept. You cannot add more stages, and followers can no longer send messages.',
+    doneTitle: 'This walk is finished',
+    doneMessage: 'Every stage, photo and message is in your Journal.',
+    openRecap: 'See your recap',
+  },
+  summary: {
+    title: 'Stage complete',
+    map: 'Map of the recorded track',
+    noTrack: 'No track was recorded on this stage.',
+    write: 'Write',
+    pending: 'Waiting to upload',
+    failed: 'Upload failed',
+  },
+  progress: {
+    label: 'Progress of the whole walk',
+    walked: '{{distance}} walked',
+  },
+  health: {
+    saving: 'Saving to {{name}}…',
+    saved: 'Saved to {{name}}',
+    notSaved: 'Not saved to {{name}}',
+    failed: 'The stage is safe in your Journal.',
+    denied: 'Allow Vieira to write workouts, then try again.',
+    partial: 'Allow all three: workouts, distance and routes.',
+    unavailable: '{{name}} is missing on this phone or needs an update.',
+  },
+  bar: {
+    open: 'Open walk: {{title}}, {{detail}}',
+    walkingTo: 'Walking to {{place}}',
+  },
+};

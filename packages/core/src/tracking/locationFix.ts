@@ -27,3 +27,15 @@ export function splitTrackSegments(points: readonly TrackPoint[]): Coordinates[]
   }
   return segments;
 }
+
+/** Keeps about `maxPointCount` evenly spaced points, plus both ends of every segment. */
+export function downsampleTrack(
+  points: readonly TrackPoint[],
+  maxPointCount: number,
+): TrackPoint[] {
+  const stride = Math.ceil(points.length / maxPointCount);
+  const isSegmentEnd = (index: number) => points[index + 1]?.isSegmentStart ?? true;
+  return points.filter(
+    (point, index) => index % stride === 0 || point.isSegmentStart || isSegmentEnd(index),
+  );
+}

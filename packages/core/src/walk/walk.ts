@@ -18,7 +18,7 @@ const walkProgressSchema = z.object({
   recordedAt: timestampSchema,
 });
 
-const openStageSchema = z.object({
+const openStageSummarySchema = z.object({
   /** Id of the stage log that this stage becomes when it ends. */
   id: idSchema,
   date: localDateSchema,
@@ -41,7 +41,7 @@ export const walkSchema = ownedRecordSchema.extend({
   /** IANA time zone of the walker's phone. */
   timeZone: z.string().max(64),
   progress: walkProgressSchema.nullable(),
-  openStage: openStageSchema.nullable(),
+  openStage: openStageSummarySchema.nullable(),
 });
 export type Walk = z.infer<typeof walkSchema>;
 

@@ -1,0 +1,58 @@
+import { decodeTrack, getCoordinates, getPointAtKm, type WalkDay } from '@vieira/core';
+import { useMemo } from 'react';
+import { useNearbyPosts } from '../../hooks/trail/useNearbyPosts';
+import { useRecords } from '../../hooks/useRecords';
+import type { MapMarker, MapPin } from '../../services/map/MapView';
+import {
+  buildProgressLines,
+  createAmenityPin,
+  createHostelPin,
+  createPlacePin,
+} from '../Map/routeLayers';
+import { buildTrackLines } from './trackLines';
+
+/** The lines are sent to the native map with each new point, so only this much route is drawn. */
+const ROUTE_MARGIN_KM = 25;
+
+/** Returns the layers around the day's stage. Each keeps its identity until its content changes. */
+export function useWalkMapLayers({ walk, route, stage, start, destination }: WalkDay) {
+  const posts = useNearbyPosts();
+  const places = useRecords('places');
+  const { name: startName, kmAlong: dayStartKm } = start;
+  const { name: endName, kmAlong: dayEndKm } = destination;
+  const startKm = Math.max(Math.min(walk.startKm, dayStartKm), dayStartKm - ROUTE_MARGIN_KM);
+  const endKm = Math.min(walk.endKm, dayEndKm + ROUTE_MARGIN_KM);
+  const trackChunks = stage?.trackChunks;
+  const trackTail = stage?.trackTail ?? '';
+
+  const routeLines = useMemo(
+    () => buildProgressLines(route, { startKm, endKm }, dayStartKm),
+    [route, startKm, endKm, dayStartKm],
+  );
+  const chunkPoints = useMemo(() => trackChunks?.flatMap(decodeTrack) ?? [], [trackChunks]);
+  const lines = useMemo(
+    () => [...routeLines, ...buildTrackLines([...chunkPoints, ...decodeTrack(trackTail)])],
+    [routeLines, chunkPoints, trackTail],
+  );
+
+  const pins = useMemo(() => {
+    const isInRange = ({ kmAlong }: { kmAlong: number }) =>
+      kmAlong >= dayStartKm - ROUTE_MARGIN_KM && kmAlong <= dayEndKm + ROUTE_MARGIN_KM;
+    return [
+      ...route.hostels.filter(isInRange).map(createHostelPin),
+      ...route.amenities.filter(isInRange).map(createAmenityPin),
+      ...places.map(createPlacePin),
+      ...posts.map(({ id, lon, lat }): MapPin => ({ id, kind: 'post', coordinates: [lon, lat] })),
+    ];
+  }, [route, dayStartKm, dayEndKm, places, posts]);
+
+  const markers = useMemo((): MapMarker[] => {
+    const locateKm = (km: number) => getCoordinates(getPointAtKm(route.line, km));
+    return [
+      { id: 'start', label: startName, coordinates: locateKm(dayStartKm) },
+      { id: 'destination', label: endName, coordinates: locateKm(dayEndKm) },
+    ];
+  }, [route, startName, dayStartKm, endName, dayEndKm]);
+
+  return { lines, pins, markers };
+}

@@ -1,5 +1,0 @@
-// SKELETON(walk)
-import type { HealthStore } from './HealthStore';
-export function createHealthStore(): HealthStore {
-  return {};
-}

@@ -1,0 +1,97 @@
+import type { Page } from '@playwright/test';
+import { MINUTE_MS } from '@vieira/core';
+import { buildDemoWalk } from '../../dev/seed/buildDemoWalk';
+import { seedAccount, seedWalk, type AdminClients } from '../../dev/seed/seedRecords';
+import { fillField, findText, pressButton, setAppTime } from '../e2e/support/actions';
+import { expect, test } from '../e2e/support/fixtures';
+import {
+  endStage,
+  minimizeActiveWalk,
+  openActiveWalk,
+  setLocationAccess,
+  simulateWalking,
+  startStage,
+} from '../e2e/support/walking';
+import { captureScreen } from './captureScreen';
+
+async function seedWalker(admin: AdminClients, walkedStageCount: number, firstStageOrder?: number) {
+  const account = await seedAccount(admin);
+  await seedWalk(
+    admin,
+    buildDemoWalk({ ownerId: account.userId, walkedStageCount, firstStageOrder }),
+  );
+  return account;
+}
+
+async function captureSheet(page: Page, buttonName: string | RegExp, name: string): Promise<void> {
+  await pressButton(page, buttonName);
+  await captureScreen(page, name);
+  await pressButton(page, 'Close');
+}
+
+test('start walk', async ({ openApp, admin }) => {
+  const page = await openApp(await seedWalker(admin, 1));
+  await pressButton(page, /^Camino Francés/);
+  await pressButton(page, 'Start walk');
+  await page.getByRole('checkbox', { name: 'Sarria' }).click();
+  await captureScreen(page, 'walk-start');
+  await pressButton(page, /Finish · km/);
+  await fillField(page, 'Search towns and villages', 'ar');
+  await captureScreen(page, 'walk-start-search');
+  await page.getByRole('radio', { name: /Arzúa/ }).click();
+  await findText(page, 'Day 3').scrollIntoViewIfNeeded();
+  await pressButton(page, 'Start now');
+  await captureScreen(page, 'walk-start-second');
+  await pressButton(page, 'Pause it and start');
+  await captureScreen(page, 'walk-disclosure');
+  await setLocationAccess(page, 'approximate');
+  await captureScreen(page, 'walk-access-approximate');
+});
+
+test('recording', async ({ openApp, admin }) => {
+  const page = await openApp(await seedWalker(admin, 0));
+  await startStage(page);
+  await simulateWalking(page, 10.4);
+  await captureScreen(page, 'walk-recording');
+  await captureSheet(page, /Next hostel/, 'walk-hostels');
+  await captureSheet(page, 'Emergency', 'walk-emergency');
+  await captureSheet(page, 'More options', 'walk-menu');
+  await minimizeActiveWalk(page);
+  await captureScreen(page, 'walk-bar');
+});
+
+test('interruptions', async ({ openApp, admin }) => {
+  const page = await openApp(await seedWalker(admin, 1, 21));
+  await openActiveWalk(page);
+  await captureScreen(page, 'walk-between-stages');
+  await minimizeActiveWalk(page);
+  await startStage(page);
+  await simulateWalking(page, 3);
+  const now = await page.evaluate(() => window.vieira.services.clock.getTime());
+  await setAppTime(page, now + 3 * MINUTE_MS);
+  await captureScreen(page, 'walk-no-signal');
+  await setLocationAccess(page, 'denied');
+  await captureScreen(page, 'walk-access-denied');
+  await pressButton(page, 'Pause');
+  await captureScreen(page, 'walk-paused');
+});
+
+test('ending', async ({ openApp, admin }) => {
+  const page = await openApp(await seedWalker(admin, 3));
+  await startStage(page);
+  await simulateWalking(page, 17.5);
+  await captureSheet(page, 'End stage', 'walk-end-stage');
+  await endStage(page);
+  await captureScreen(page, 'walk-summary');
+  await pressButton(page, 'Back');
+  await openActiveWalk(page);
+  await pressButton(page, 'Start today’s stage');
+  await expect(findText(page, 'Recording')).toBeVisible();
+  await simulateWalking(page, 25);
+  await page.evaluate(() => window.vieira.services.healthStore.setAccess('denied'));
+  await pressButton(page, 'End stage');
+  await captureScreen(page, 'walk-end-at-destination');
+  await pressButton(page, 'Save and finish walk');
+  await findText(page, 'Open settings').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'walk-summary-health-denied');
+});
