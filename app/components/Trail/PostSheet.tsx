@@ -1,4 +1,58 @@
-// SKELETON(trail)
-export function PostSheet(_props: { postId: string | null; onClose: () => void }) {
-  return null;
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePersonMenu } from '../../hooks/connections/usePersonMenu';
+import { useVisiblePosts } from '../../hooks/trail/useNearbyPosts';
+import { useTrailLocation } from '../../hooks/trail/useTrailLocation';
+import { useNow } from '../../hooks/useNow';
+import { useSession } from '../../hooks/useSession';
+import { Sheet } from '../Common';
+import { PersonMenuSheets } from '../Moderation/PersonMenuSheets';
+import { DeletePostSheet } from './DeletePostSheet';
+import { PostContent } from './PostContent';
+
+/** Shows one of `useNearbyPosts`, and closes when it expires, is deleted or its author is blocked. */
+export function PostSheet({ postId, onClose }: { postId: string | null; onClose: () => void }) {
+  const { t } = useTranslation('trail');
+  const session = useSession();
+  const now = useNow();
+  const menu = usePersonMenu();
+  const location = useTrailLocation();
+  const viewer = location.status === 'onRoute' ? location : null;
+  const post = useVisiblePosts(viewer, now).find(({ id }) => id === postId);
+  const [postIdToDelete, setPostIdToDelete] = useState<string | null>(null);
+  // The last post stays rendered while the sheet slides away.
+  const [shownPost, setShownPost] = useState(post);
+  if (post && post !== shownPost) setShownPost(post);
+
+  const isPostGone = postId !== null && !post;
+  useEffect(() => {
+    if (isPostGone) onClose();
+  }, [isPostGone, onClose]);
+
+  if (!session || !viewer || !shownPost) return null;
+  const isCovered = menu.step !== null || postIdToDelete !== null;
+  return (
+    <>
+      <Sheet
+        isBackdropClear
+        isOpen={post !== undefined && !isCovered}
+        onClose={onClose}
+        title={t('post.sheetTitle')}
+      >
+        <PostContent
+          post={shownPost}
+          viewer={viewer}
+          now={now}
+          onDelete={setPostIdToDelete}
+          onOpenMenu={menu.openMenu}
+        />
+      </Sheet>
+      <DeletePostSheet
+        session={session}
+        postId={postIdToDelete}
+        onClose={() => setPostIdToDelete(null)}
+      />
+      <PersonMenuSheets session={session} menu={menu} />
+    </>
+  );
 }

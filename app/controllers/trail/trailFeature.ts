@@ -1,3 +1,19 @@
-// SKELETON(trail)
 import type { Feature } from '../runtime/Runtime';
-export const trailFeature: Feature = {};
+import { createPostOperation, deletePostOperation } from './posts';
+import {
+  removePresenceForSignOut,
+  removePresenceOperation,
+  watchPresenceConditions,
+} from './publishPresence';
+import { peopleCache, postCache, trailFlags } from './trailStores';
+
+export const trailFeature: Feature = {
+  operations: [createPostOperation, deletePostOperation, removePresenceOperation],
+  async startSession(session) {
+    watchPresenceConditions(session);
+    await Promise.all(
+      [peopleCache, postCache, trailFlags].map(({ restoreStore }) => restoreStore(session)),
+    );
+  },
+  prepareSignOut: removePresenceForSignOut,
+};

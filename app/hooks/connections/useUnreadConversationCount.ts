@@ -1,4 +1,5 @@
-// SKELETON(trail)
+import { useConversations } from './useConversations';
+
 export function useUnreadConversationCount(): number {
-  return 0;
+  return useConversations().filter(({ isUnread }) => isUnread).length;
 }

@@ -1,5 +1,22 @@
-// SKELETON(trail)
+import { createPostCallable } from '@vieira/core';
+import { onDocumentUpdated } from 'firebase-functions/firestore';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { createUserCallable } from '../common/createCallable';
 import type { FunctionServices } from '../FunctionServices';
-export function createTrailFunctions(_services: FunctionServices) {
-  return {};
+import { createPost } from './createPost';
+import { deleteExpiredTrailData } from './deleteExpiredTrailData';
+import { propagateDisplayName } from './propagateDisplayName';
+
+export function createTrailFunctions(services: FunctionServices) {
+  return {
+    createPost: createUserCallable(services, createPostCallable, createPost),
+    deleteExpiredTrailData: onSchedule('every 15 minutes', () => deleteExpiredTrailData(services)),
+    propagateDisplayName: onDocumentUpdated(
+      { document: 'users/{userId}', retry: true },
+      async ({ data, params }) => {
+        if (data?.before.get('displayName') === data?.after.get('displayName')) return;
+        await propagateDisplayName(services, params.userId);
+      },
+    ),
+  };
 }

@@ -1,1 +1,4 @@
-export const MAX_MESSAGE_LENGTH = 2000;
+export * from './connectCode';
+export * from './connection';
+export * from './messageHistory';
+export * from './moderation';

@@ -1,1 +1,4 @@
-export const MAX_POST_LENGTH = 280;
+export * from './bulletinPost';
+export * from './peopleLists';
+export * from './presence';
+export * from './wordFilter';

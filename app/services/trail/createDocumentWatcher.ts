@@ -1,0 +1,18 @@
+import type { Query } from 'firebase/firestore';
+import type * as z from 'zod';
+import { watchQuery } from '../firebase/watchQuery';
+import type { WatchList } from './TrailBackend';
+
+/** Creates a listener for the query that `buildQuery` returns. Malformed documents are skipped. */
+export function createDocumentWatcher<Parameter, Item>(
+  schema: z.ZodType<Item>,
+  buildQuery: (parameter: Parameter) => Query,
+): WatchList<Parameter, Item> {
+  return (parameter, onData, onError) =>
+    watchQuery(
+      buildQuery(parameter),
+      ({ docs }) =>
+        onData(docs.flatMap((snapshot) => schema.safeParse(snapshot.data()).data ?? [])),
+      onError,
+    );
+}

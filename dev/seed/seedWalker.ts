@@ -1,0 +1,40 @@
+import { isInKmRange, type KmRange, type User } from '@vieira/core';
+import { buildDemoWalk } from './buildDemoWalk';
+import { seedAccount, seedWalk, type AdminClients, type TestAccount } from './seedRecords';
+
+/** Creates an account with an active walk whose progress is `kmAlong`, or unknown for null. */
+export async function seedWalker(
+  clients: AdminClients,
+  { routeId, kmAlong, ...userFields }: Partial<User> & { routeId: string; kmAlong: number | null },
+): Promise<TestAccount & { walkId: string }> {
+  const account = await seedAccount(clients, userFields);
+  const demoWalk = buildDemoWalk({
+    ownerId: account.userId,
+    routeId,
+    firstStageOrder: 1,
+    walkedStageCount: 0,
+  });
+  demoWalk.walk.progress = kmAlong === null ? null : { kmAlong, recordedAt: Date.now() };
+  await seedWalk(clients, demoWalk);
+  return { ...account, walkId: demoWalk.walk.id };
+}
+
+/** Deletes the people and posts that an earlier run left on a section of a route. */
+export async function clearRouteSection(
+  { firestore }: AdminClients,
+  routeId: string,
+  section: KmRange,
+): Promise<void> {
+  const writer = firestore.bulkWriter({ throttling: false });
+  for (const collection of ['presence', 'bulletinPosts']) {
+    const { docs } = await firestore
+      .collection(collection)
+      .where('routeId', '==', routeId)
+      .select('kmAlong')
+      .get();
+    for (const snapshot of docs) {
+      if (isInKmRange(Number(snapshot.get('kmAlong')), section)) void writer.delete(snapshot.ref);
+    }
+  }
+  await writer.close();
+}

@@ -1,0 +1,46 @@
+import { createRefusal, type UserBlock } from '@vieira/core';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import type { FunctionServices } from '../FunctionServices';
+import { getBlockReference, readUser } from './connectionDocuments';
+import { disconnectUser } from './deleteConnection';
+
+function setMutuallyHidden(
+  firestore: Firestore,
+  transaction: Transaction,
+  [userId, otherId]: [string, string],
+  isHidden: boolean,
+): void {
+  const buildChange = (id: string) => ({
+    hiddenUserIds: isHidden ? FieldValue.arrayUnion(id) : FieldValue.arrayRemove(id),
+  });
+  transaction.update(firestore.collection('users').doc(userId), buildChange(otherId));
+  transaction.update(firestore.collection('users').doc(otherId), buildChange(userId));
+}
+
+/** Two users stay hidden from each other for as long as either blocks the other. */
+export async function setUserBlocked(
+  services: Pick<FunctionServices, 'clock' | 'firestore'>,
+  ownerId: string,
+  { userId: blockedUserId, isBlocked }: { userId: string; isBlocked: boolean },
+): Promise<null> {
+  const { clock, firestore } = services;
+  if (blockedUserId === ownerId) throw createRefusal('invalidRequest', 'userId is the caller');
+
+  await firestore.runTransaction(async (transaction) => {
+    const blockedUser = await readUser(firestore, transaction, blockedUserId);
+    if (!blockedUser) return;
+    const reverseBlock = await transaction.get(
+      getBlockReference(firestore, blockedUserId, ownerId),
+    );
+
+    const reference = getBlockReference(firestore, ownerId, blockedUserId);
+    const { displayName } = blockedUser;
+    const block: UserBlock = { ownerId, blockedUserId, displayName, createdAt: clock.getTime() };
+    if (isBlocked) transaction.set(reference, block);
+    else transaction.delete(reference);
+    const isHidden = isBlocked || reverseBlock.exists;
+    setMutuallyHidden(firestore, transaction, [ownerId, blockedUserId], isHidden);
+  });
+  if (isBlocked) await disconnectUser(services, ownerId, { userId: blockedUserId });
+  return null;
+}

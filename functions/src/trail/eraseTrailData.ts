@@ -1,0 +1,11 @@
+import type { FunctionServices } from '../FunctionServices';
+import { deleteQueryResults } from './deleteQueryResults';
+
+/** Deletes the user's presence and posts. Idempotent. */
+export async function eraseTrailData(
+  { firestore }: Pick<FunctionServices, 'firestore'>,
+  userId: string,
+): Promise<void> {
+  await firestore.collection('presence').doc(userId).delete();
+  await deleteQueryResults(firestore.collection('bulletinPosts').where('authorId', '==', userId));
+}
