@@ -5,10 +5,20 @@ service cloud.firestore {
   match /databases/{database}/documents {
     // Identity
 
-    // An ID token stays valid for up to an hour after its account is deleted.
+    // An ID token stays valid for up to an hour after its sessions are revoked or its account is
+    // deleted. The server leaves a marker under the hash of the user id.
+    function getMarkerPath(collection) {
+      return getPath(collection, hashing.sha256(request.auth.uid).toHexString().lower());
+    }
+
+    function isValidSession() {
+      return request.auth != null && (
+        !exists(getMarkerPath('sessionRevocations'))
+        || request.auth.token.auth_time >= get(getMarkerPath('sessionRevocations')).data.validFromSeconds);
+    }
+
     function isActiveAccount() {
-      return request.auth != null && !exists(
-        /databases/$(database)/documents/deletedAccounts/$(hashing.sha256(request.auth.uid).toHexString().lower()));
+      return isValidSession() && !exists(getMarkerPath('deletedAccounts'));
     }
 
     function isCaller(userId) {
@@ -67,7 +77,7 @@ service cloud.firestore {
 
     // A missing document is readable, so that a phone can tell it from a forbidden one.
     function canReadRecord() {
-      return request.auth != null && (resource == null || isCaller(resource.data.ownerId));
+      return (resource == null || isCaller(resource.data.ownerId)) && isValidSession();
     }
 
     function isOwnerWrite() {
@@ -131,7 +141,8 @@ service cloud.firestore {
       function isValidProgress(progress) {
         return progress == null || (
           progress.keys().hasOnly(['kmAlong', 'recordedAt'])
-          && isKm(progress.kmAlong) && isTime(progress.recordedAt));
+          && isKm(progress.kmAlong) && progress.kmAlong * 2 == math.floor(progress.kmAlong * 2)
+          && isTime(progress.recordedAt));
       }
 
       function isValidOpenStage(stage) {
@@ -201,39 +212,196 @@ service cloud.firestore {
         && ownsRecord('walks', request.resource.data.walkId));
     }
 
+    // Photos and stamps
+
+    function isMediaUrl(value) {
+      return value == null || isText(value, 1, 500);
+    }
+
     match /photos/{id} {
+      function isValidPhoto(photo) {
+        return isMediaUrl(photo.url)
+          && ((photo.lon == null && photo.lat == null) || hasCoordinates(photo))
+          && photo.width is int && isNumberBetween(photo.width, 1, 1600)
+          && photo.height is int && isNumberBetween(photo.height, 1, 1600)
+          && isTime(photo.takenAt)
+          && isDate(photo.date)
+          && ownsRecord('walks', photo.walkId);
+      }
+
       allow read: if canReadRecord();
-      allow create, update: if isTombstoneWrite();
+      allow create, update: if isTombstoneWrite() || (
+        isRecordWrite(['walkId', 'url', 'lon', 'lat', 'width', 'height', 'takenAt', 'date'])
+        && isValidPhoto(request.resource.data));
     }
 
     match /stamps/{id} {
+      function isValidStamp(stamp) {
+        return isMediaUrl(stamp.photoUrl)
+          && isLocationName(stamp.place)
+          && isDate(stamp.date)
+          && isTime(stamp.createdAt)
+          && ownsRecord('walks', stamp.walkId);
+      }
+
       allow read: if canReadRecord();
-      allow create, update: if isTombstoneWrite();
+      allow create, update: if isTombstoneWrite() || (
+        isRecordWrite(['walkId', 'photoUrl', 'place', 'date', 'createdAt'])
+        && isValidStamp(request.resource.data));
     }
 
-    match /journalEntries/{id} {
-      allow read: if canReadRecord();
-      allow create, update: if isTombstoneWrite();
+    match /mediaFiles/{fileId} {
+      // The record must be live, so that an upload that arrives after its tombstone stores nothing.
+      function isValidFile(file) {
+        return file.keys().toSet() == ['ownerId', 'collection', 'recordId', 'variant', 'bytes'].toSet()
+          && isCaller(file.ownerId)
+          && file.collection in ['photos', 'stamps']
+          && file.variant in ['thumbnail', 'image']
+          && fileId == [file.collection, file.recordId, file.variant].join('.')
+          && file.bytes is bytes
+          && file.bytes.size() <= (file.variant == 'image' ? 700000 : 60000)
+          && ownsRecord(file.collection, file.recordId);
+      }
+
+      allow get, delete: if canReadRecord();
+      allow create, update: if isActiveAccount() && isValidFile(request.resource.data);
     }
 
-    match /routes/{id} {
+    match /journalEntries/{entryId} {
+      // Rules cannot iterate, so the ids are checked as one string.
+      function isValidEntry(entry) {
+        return isText(entry.text, 0, 5000)
+          && entry.photoIds is list && entry.photoIds.size() <= 20
+          && entry.photoIds.join(',').matches('([A-Za-z0-9_-]{1,128}(,|$))*')
+          && isDate(entry.date) && isTime(entry.createdAt);
+      }
+
       allow read: if canReadRecord();
-      allow create, update: if isTombstoneWrite();
+      allow create, update: if isTombstoneWrite() || (
+        isRecordWrite(['walkId', 'text', 'photoIds', 'date', 'createdAt'])
+        && isValidEntry(request.resource.data)
+        && ownsRecord('walks', request.resource.data.walkId));
     }
 
-    match /places/{id} {
+    match /routes/{routeId} {
+      function isValidStage(stage) {
+        return stage.keys().hasOnly(['endName', 'line', 'measurements'])
+          && isLocationName(stage.endName) && stage.line is string;
+      }
+
+      // Rules cannot iterate. Readers validate the stages between the first and the last.
+      function isValidRoute(route) {
+        return isLocationName(route.name) && isLocationName(route.startName)
+          && route.stages is list && isNumberBetween(route.stages.size(), 1, 200)
+          && isValidStage(route.stages[0]) && isValidStage(route.stages[route.stages.size() - 1])
+          && route.isArchived is bool && isTime(route.createdAt);
+      }
+
       allow read: if canReadRecord();
-      allow create, update: if isTombstoneWrite();
+      allow create, update: if isTombstoneWrite() || (
+        isRecordWrite(['name', 'startName', 'stages', 'isArchived', 'createdAt'])
+        && isValidRoute(request.resource.data));
+    }
+
+    match /places/{placeId} {
+      function isValidPlace(place) {
+        return isText(place.name, 1, 60) && isText(place.note, 0, 500)
+          && place.type in ['water', 'food', 'shelter', 'other']
+          && hasCoordinates(place) && isDate(place.date) && isTime(place.createdAt)
+          && (place.walkId == null || ownsRecord('walks', place.walkId));
+      }
+
+      allow read: if canReadRecord();
+      allow create, update: if isTombstoneWrite() || (
+        isRecordWrite(['walkId', 'name', 'type', 'note', 'lon', 'lat', 'date', 'createdAt'])
+        && isValidPlace(request.resource.data));
+    }
+
+    // The server creates invites and encouragements. Their owner changes only `field`.
+    function isOwnerFieldUpdate(field) {
+      return changesOnly([field, 'updatedAt', 'syncedAt'])
+        && resource.data.deleted == false
+        && isTime(request.resource.data.updatedAt)
+        && request.resource.data.updatedAt >= resource.data.updatedAt
+        && isOwnerWrite();
     }
 
     match /followInvites/{id} {
       allow read: if canReadRecord();
       allow create, update: if isTombstoneWrite();
+      allow update: if isOwnerFieldUpdate('status')
+        && request.resource.data.status in ['revoked', resource.data.status];
     }
 
     match /encouragements/{id} {
       allow read: if canReadRecord();
       allow create, update: if isTombstoneWrite();
+      allow update: if isOwnerFieldUpdate('readAt')
+        && (isTime(request.resource.data.readAt) || request.resource.data.readAt == resource.data.readAt);
+    }
+
+    // Trail
+
+    function isWalkingRoute(routeId) {
+      let walk = get(getPath('walks', getCaller().activeWalkId)).data;
+      return walk.routeId == routeId && walk.status in ['active', 'paused'];
+    }
+
+    function isBoundedQuery() {
+      return request.query.limit <= 50;
+    }
+
+    match /presence/{userId} {
+      // `updatedAt` may lead the server's clock only slightly, so that every entry expires.
+      function isValidPresence(presence) {
+        return presence.keys().hasOnly(['userId', 'displayName', 'routeId', 'kmAlong', 'village', 'updatedAt'])
+          && presence.userId == userId
+          && presence.displayName == getCaller().displayName
+          && isKm(presence.kmAlong) && math.floor(presence.kmAlong * 2) == presence.kmAlong * 2
+          && isLocationName(presence.village)
+          && isTime(presence.updatedAt)
+          && presence.updatedAt <= (request.time + duration.value(1, 'h')).toMillis();
+      }
+
+      allow list: if isValidSession() && isBoundedQuery() && isWalkingRoute(resource.data.routeId);
+      allow create, update: if isCaller(userId) && isActiveAccount()
+        && getCaller().visibleOnTrail
+        && isValidPresence(request.resource.data)
+        && isWalkingRoute(request.resource.data.routeId);
+      allow delete: if isCaller(userId);
+    }
+
+    match /bulletinPosts/{postId} {
+      allow list: if isValidSession() && isBoundedQuery() && isWalkingRoute(resource.data.routeId);
+      allow delete: if isValidSession() && (resource == null || isCaller(resource.data.authorId));
+    }
+
+    match /connections/{pairId} {
+      allow read: if isValidSession() && request.auth.uid in resource.data.memberIds;
+    }
+
+    match /messages/{messageId} {
+      function isConnectionMember(pairId) {
+        return isValidSession()
+          && request.auth.uid in get(getPath('connections', pairId)).data.memberIds;
+      }
+
+      function isValidMessage(message) {
+        return message.keys().hasOnly(['id', 'pairId', 'senderId', 'text', 'sentAt'])
+          && message.id == messageId && isId(messageId) && isId(message.pairId)
+          && isText(message.text, 1, 2000)
+          && message.sentAt == request.time;
+      }
+
+      allow get: if isConnectionMember(resource.data.pairId);
+      allow list: if isBoundedQuery() && isConnectionMember(resource.data.pairId);
+      allow create: if isCaller(request.resource.data.senderId) && isActiveAccount()
+        && isValidMessage(request.resource.data)
+        && isConnectionMember(request.resource.data.pairId);
+    }
+
+    match /userBlocks/{blockId} {
+      allow read: if isValidSession() && isCaller(resource.data.ownerId);
     }
   }
 }

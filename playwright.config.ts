@@ -5,7 +5,7 @@ import { EXPO_ENVIRONMENT } from './scripts/expoEnvironment';
 
 export default defineConfig({
   testDir: 'test/e2e',
-  globalSetup: require.resolve('./test/e2e/support/buildPreviewBundle.ts'),
+  globalSetup: require.resolve('./test/e2e/support/globalSetup.ts'),
   timeout: 180_000,
   expect: { timeout: 30_000 },
   workers: 2,

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { GRADIENTS, LIGHT_COLORS } from '@vieira/core';
 import sharp from 'sharp';
 
-import { SCALLOP_PATH, SCALLOP_SIZE } from '../app/components/Covers/scallopPath';
+import { SCALLOP_PATH, SCALLOP_SIZE } from '@vieira/core';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../app/assets');
 const GRADIENT_FILL = 'url(#primary)';

@@ -1,6 +1,7 @@
 import type { BuildOptions } from 'esbuild';
+import { dependencies } from '../functions/package.json';
 
-/** Inlines every dependency except the two that the Cloud Functions runtime must resolve. */
+/** Inlines every dependency except those that the Cloud Functions runtime installs. */
 export function getFunctionsBuildOptions(entryPoint: string, outfile: string): BuildOptions {
   return {
     entryPoints: [entryPoint],
@@ -8,7 +9,7 @@ export function getFunctionsBuildOptions(entryPoint: string, outfile: string): B
     bundle: true,
     platform: 'node',
     target: 'node20',
-    external: ['firebase-admin', 'firebase-functions'],
+    external: Object.keys(dependencies),
     logLevel: 'warning',
   };
 }

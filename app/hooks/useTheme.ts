@@ -1,9 +1,19 @@
 import { memoize } from 'es-toolkit';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 import { DARK_THEME, LIGHT_THEME, type Theme } from '../constants/theme';
 
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+function getSystemTheme(): Theme {
+  return Appearance.getColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+}
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return useSyncExternalStore(subscribeToAppearance, getSystemTheme);
 }
 
 /** Returns a hook that gives the style sheet for the current theme. */

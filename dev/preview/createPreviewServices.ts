@@ -5,13 +5,9 @@ import { v4 as createUuid } from 'uuid';
 import { createBackendServices } from '../../app/services/createBackendServices';
 import { createExpoDeviceService } from '../../app/services/device/createExpoDeviceService';
 import type { Services } from '../../app/services/Services';
-import { createFakeBilling } from '../../test/fakes/createFakeBilling';
 import { createEmulatorClients } from '../createEmulatorClients';
-import { createFakeClock } from '../fakes/createFakeClock';
-import { createFakeConnectivity } from '../fakes/createFakeConnectivity';
-import { createFakeHealthStore } from '../fakes/createFakeHealthStore';
-import { createFakeLocationService } from '../fakes/createFakeLocationService';
-import { createFakePushService } from '../fakes/createFakePushService';
+import { addUploadFailureControl } from '../fakes/createFakeMediaStore';
+import { createSimulators } from '../fakes/createSimulators';
 import { createFakeOfflineMaps } from '../fakes/map/createFakeOfflineMaps';
 import { createMapLibreMapView } from '../fakes/map/createMapLibreMapView';
 import { createBrowserDocumentPicker } from './createBrowserDocumentPicker';
@@ -21,25 +17,22 @@ import { createBrowserSharing } from './createBrowserSharing';
 
 export function createPreviewServices() {
   const storage = AsyncStorage;
-  const clock = createFakeClock();
-  const connectivity = createFakeConnectivity();
+  const simulators = createSimulators(storage);
+  const { connectivity } = simulators;
   const offlineMaps = createFakeOfflineMaps({ storage, connectivity });
   const clients = createEmulatorClients(window.location.hostname, browserLocalPersistence);
+  const backend = createBackendServices(clients);
   return {
-    ...createBackendServices(clients),
+    ...backend,
+    ...simulators,
     ...createBrowserPhotoServices(),
-    billing: createFakeBilling({ storage }),
     catalog,
-    clock,
-    connectivity,
     createId: () => createUuid(),
     device: createExpoDeviceService(),
     documentPicker: createBrowserDocumentPicker(),
-    healthStore: createFakeHealthStore(),
-    location: createFakeLocationService({ clock, storage }),
     MapView: createMapLibreMapView({ offlineMaps, connectivity, catalog }),
+    mediaStore: addUploadFailureControl(backend.mediaStore),
     offlineMaps,
-    push: createFakePushService(),
     qrScanner: createBrowserQrScanner(),
     sharing: createBrowserSharing(),
     storage,

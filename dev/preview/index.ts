@@ -5,7 +5,9 @@ import { BackHandler, TextInput } from 'react-native';
 import { App } from '../../app/App';
 import { createRuntime } from '../../app/controllers/runtime/createRuntime';
 import { signInWithPassword } from '../../app/controllers/session/passwordSignIn';
+import { DevRoot } from '../panel/DevRoot';
 import { createPreviewServices } from './createPreviewServices';
+import './preview.css';
 
 // react-native-web lacks these two React Native APIs, which the bottom sheet uses.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
@@ -23,4 +25,9 @@ window.vieira = {
   signIn: (credentials) => signInWithPassword(runtime, credentials),
 };
 
-registerRootComponent(() => createElement(App, { runtime }));
+const hasPanel = new URLSearchParams(window.location.search).get('panel') !== 'off';
+registerRootComponent(() =>
+  hasPanel
+    ? createElement(DevRoot, { runtime, simulators: services })
+    : createElement(App, { runtime }),
+);

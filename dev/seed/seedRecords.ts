@@ -1,11 +1,12 @@
 import type { OwnedCollection, OwnedRecord, User } from '@vieira/core';
 import { createRecordDocument } from '../../functions/src/common/documents';
 import type { FunctionServices } from '../../functions/src/FunctionServices';
+import { TEST_PASSWORD } from '../testLogins';
 import type { DemoWalk } from './buildDemoWalk';
 
 export type AdminClients = Pick<FunctionServices, 'auth' | 'firestore'>;
 
-export const TEST_PASSWORD = 'buen-camino';
+export { TEST_PASSWORD };
 
 export interface TestAccount {
   userId: string;

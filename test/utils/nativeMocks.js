@@ -21,3 +21,8 @@ const { Buffer: nodeBuffer } = globalThis;
 globalThis.Buffer = undefined;
 require('@exodus/bytes/encoding.js');
 globalThis.Buffer = nodeBuffer;
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));

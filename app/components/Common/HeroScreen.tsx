@@ -1,10 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
+import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedReaction,
+  useAnimatedRef,
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
@@ -22,7 +23,13 @@ import { Screen } from './Screen';
 
 const BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.sm;
 
+export interface HeroScreenHandle {
+  /** Scrolls the child at `offsetY` within the sheet to just under the top bar. */
+  scrollToContent: (offsetY: number) => void;
+}
+
 interface HeroScreenProps {
+  ref?: Ref<HeroScreenHandle>;
   /** Fills the hero area, whose bottom `RADIUS.cover` points are under the sheet. */
   hero: ReactNode;
   heroKind: 'image' | 'map';
@@ -36,7 +43,7 @@ interface HeroScreenProps {
 }
 
 /** A cover, photo or map under a rounded sheet. The hero collapses into a top bar on scroll. */
-export function HeroScreen(props: HeroScreenProps) {
+export function HeroScreen({ ref, ...props }: HeroScreenProps) {
   const { hero, heroKind, heroHeight = 232, title, action, footer, children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
@@ -47,7 +54,12 @@ export function HeroScreen(props: HeroScreenProps) {
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const collapseOffset = heroHeight - BAR_HEIGHT - RADIUS.cover;
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
 
+  useImperativeHandle(ref, () => ({
+    scrollToContent: (offsetY) =>
+      scrollRef.current?.scrollTo({ y: collapseOffset + offsetY - SPACING.md }),
+  }));
   useAnimatedReaction(
     () => scrollOffset.get() > collapseOffset,
     (isPastHero, wasPastHero) => {
@@ -84,7 +96,9 @@ export function HeroScreen(props: HeroScreenProps) {
         {action && <IconButton {...action} tone={tone} />}
       </Row>
       <Animated.ScrollView
+        ref={scrollRef}
         tabIndex={0}
+        keyboardDismissMode="on-drag"
         bounces={false}
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"

@@ -4,7 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BackHandler, StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme';
@@ -28,6 +28,8 @@ export interface SheetPanelProps {
   hasUnsavedInput?: boolean;
   /** Leaves the screen behind undimmed, for a sheet about something on a map. */
   isBackdropClear?: boolean;
+  /** Reports the size of the content. */
+  onLayout?: ViewProps['onLayout'];
   children: ReactNode;
 }
 
@@ -40,7 +42,6 @@ export function SheetPanel(props: SheetPanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
   const sheetRef = useRef<BottomSheet>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const animatedIndex = useSharedValue(-1);
@@ -87,10 +88,9 @@ export function SheetPanel(props: SheetPanelProps) {
         accessibilityLabel={null}
         animatedIndex={animatedIndex}
         animationConfigs={ANIMATION}
-        topInset={insets.top}
+        topInset={insets.top + SPACING.lg}
         enableOverDrag={false}
         overDragResistanceFactor={0}
-        maxDynamicContentSize={windowHeight - insets.top - SPACING.lg}
         enablePanDownToClose={!hasUnsavedInput}
         keyboardBlurBehavior="restore"
         handleComponent={null}
@@ -98,7 +98,10 @@ export function SheetPanel(props: SheetPanelProps) {
         onClose={isOpen ? onClose : undefined}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <Column style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+          <Column
+            onLayout={props.onLayout}
+            style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+          >
             <View style={styles.handle} />
             <Row align="flex-start" style={styles.header}>
               <Column gap="none" fill style={styles.titles}>

@@ -12,7 +12,9 @@ export function StatRow({ stats }: StatRowProps) {
     <Row align="flex-start" wrap>
       {stats.map(({ value, label }) => (
         <View key={label} accessible style={styles.stat}>
-          <AppText variant="heading">{value}</AppText>
+          <AppText variant="heading" isTabular>
+            {value}
+          </AppText>
           <AppText variant="small" color="textMuted">
             {label}
           </AppText>

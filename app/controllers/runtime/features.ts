@@ -1,5 +1,6 @@
 import { connectionsFeature } from '../connections/connectionsFeature';
 import { followersFeature } from '../followers/followersFeature';
+import { mapFeature } from '../map/mapFeature';
 import { offlineMapsFeature } from '../offlineMaps/offlineMapsFeature';
 import { photosFeature } from '../photos/photosFeature';
 import { profileFeature } from '../profile/profileFeature';
@@ -16,6 +17,7 @@ export const FEATURES: readonly Feature[] = [
   followersFeature,
   trailFeature,
   connectionsFeature,
+  mapFeature,
   offlineMapsFeature,
   profileFeature,
 ];

@@ -2,6 +2,7 @@ export type HapticKind = 'impact' | 'success' | 'warning';
 
 /** Small operating system facilities. */
 export interface DeviceService {
+  getAppVersion: () => string | null;
   getLanguageTags: () => string[];
   /** Returns an IANA time zone name. */
   getTimeZone: () => string;

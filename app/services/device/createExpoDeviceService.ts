@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 import * as Clipboard from 'expo-clipboard';
+import Constants from 'expo-constants';
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
@@ -14,6 +15,7 @@ const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
 
 export function createExpoDeviceService(): DeviceService {
   return {
+    getAppVersion: () => Constants.expoConfig?.version ?? null,
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
     getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
     subscribeToForeground(listener) {

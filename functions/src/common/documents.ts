@@ -39,7 +39,7 @@ export async function fetchUser(firestore: Firestore, userId: string): Promise<U
 /** Returns the walk's catalog route, or its owner's custom route. */
 export async function fetchWalkRoute(
   { catalog, firestore }: FunctionServices,
-  { routeId, ownerId }: Walk,
+  { routeId, ownerId }: Pick<Walk, 'routeId' | 'ownerId'>,
 ): Promise<Route | null> {
   const catalogRoute = catalog.getRoute(routeId);
   if (catalogRoute) return catalogRoute;

@@ -4,5 +4,6 @@ export * from './formatter';
 export * from './language';
 export * from './ownedRecord';
 export * from './palette';
+export * from './scallopPath';
 export * from './text';
 export * from './time';

@@ -17,6 +17,10 @@ export const LIGHT_COLORS = {
   warningTint: '#fff5dc',
   danger: '#c62838',
   dangerTint: '#fdecee',
+  sun: '#f0a000',
+  paper: '#fbf5e6',
+  paperLine: '#dccba0',
+  paperInk: '#6b4f1d',
   inverseSurface: '#17141c',
   scrim: 'rgba(23, 20, 28, 0.6)',
 };
@@ -40,6 +44,10 @@ export const DARK_COLORS: ColorTokens = {
   warningTint: '#372b10',
   danger: '#ff8f98',
   dangerTint: '#3d1c20',
+  sun: '#ffcc5c',
+  paper: '#2a251d',
+  paperLine: '#544830',
+  paperInk: '#e3cd9a',
   inverseSurface: '#38333f',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };

@@ -1,7 +1,7 @@
-import { PREVIEW_URL } from '../../../dev/addresses';
+import { PREVIEW_URL } from '../addresses';
 
-/** Requests the bundle once, so that its first build counts against no test's timeout. */
-export default async function buildPreviewBundle(): Promise<void> {
+/** Requests the bundle once, so that the first page load does not wait for Metro. */
+export async function buildPreviewBundle(): Promise<void> {
   const html = await (await fetch(PREVIEW_URL)).text();
   const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
   if (!bundlePath) throw new Error(`The page at ${PREVIEW_URL} has no script element`);
