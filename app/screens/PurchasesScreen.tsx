@@ -65,6 +65,9 @@ export function PurchasesScreen() {
         <StoreProblem status={status} onRetry={reload} />
         <Card>
           <UnlimitedBanner />
+          <AppText variant="caption" color="textMuted">
+            {t('oneTime')}
+          </AppText>
           {renderAction(UNLIMITED_PRODUCT_ID)}
         </Card>
         {catalog.listRoutes().map(

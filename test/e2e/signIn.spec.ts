@@ -1,3 +1,4 @@
+import { fetchMailedCode } from '../../dev/functions/createFakeMailer';
 import { seedAccount, TEST_PASSWORD } from '../../dev/seed/seedRecords';
 import { fillField, findText, pressButton, selectTab, submitSignInForm } from './support/actions';
 import { expect, test } from './support/fixtures';
@@ -29,4 +30,22 @@ test('a wrong password keeps the guest state', async ({ openApp, admin }) => {
   await expect(findText(page, 'That email and password do not match.')).toBeVisible();
   await pressButton(page, 'Close');
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
+test('an emailed code creates an account under the chosen name', async ({ openApp, admin }) => {
+  const email = `${crypto.randomUUID()}@example.com`;
+  const page = await openApp();
+  await selectTab(page, 'Profile');
+  await pressButton(page, 'Sign in');
+  await pressButton(page, 'Email me a code');
+  await fillField(page, 'Email', email);
+  await pressButton(page, 'Send code');
+  await expect(findText(page, 'We sent a code')).toBeVisible();
+  await fillField(page, 'Six-digit code', await fetchMailedCode(admin.firestore, email));
+  await pressButton(page, 'Sign in');
+  await fillField(page, 'Your name', 'Giulia');
+  await pressButton(page, 'Create account');
+
+  await expect(page.getByRole('heading', { name: 'Giulia' })).toBeVisible();
+  await expect(findText(page, email)).toBeVisible();
 });

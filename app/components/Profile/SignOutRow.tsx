@@ -4,15 +4,20 @@ import type { Session } from '../../controllers/session/Session';
 import { signOut } from '../../controllers/session/sessionLifecycle';
 import { usePendingUploads } from '../../hooks/profile/usePendingUploads';
 import { useCurrentWalk } from '../../hooks/useRecords';
+import { useIsOnline } from '../../hooks/useRuntime';
+import { useUser } from '../../hooks/useSession';
 import { ConfirmSheet, ListRow, Notice } from '../Common';
 
 function SignOutWarnings({ session }: { session: Session }) {
   const { t } = useTranslation('profile');
   const { itemCount } = usePendingUploads(session);
-  const openStage = useCurrentWalk()?.openStage;
+  const walk = useCurrentWalk();
+  const isOnline = useIsOnline();
+  const isOnTrail = useUser()?.visibleOnTrail === true && walk !== null;
   return (
     <>
-      {openStage && <Notice tone="warning" icon="walk" message={t('signOut.openStage')} />}
+      {isOnTrail && !isOnline && <Notice icon="eye" message={t('signOut.stillVisible')} />}
+      {walk?.openStage && <Notice tone="warning" icon="walk" message={t('signOut.openStage')} />}
       {itemCount > 0 && (
         <Notice
           tone="warning"

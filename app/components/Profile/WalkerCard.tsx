@@ -41,7 +41,11 @@ export function WalkerCard({ session }: { session: Session }) {
             {t('memberSince', { date: formatDate(getLocalDate(createdAt)) })}
           </AppText>
         </Column>
-        <IconButton icon="pencil" label={t('editName')} onPress={() => setIsEditing(true)} />
+        <IconButton
+          icon="create-outline"
+          label={t('editName')}
+          onPress={() => setIsEditing(true)}
+        />
       </Row>
       <View style={styles.divider} />
       <LifetimeStats />

@@ -1,9 +1,9 @@
 import { partition } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 import { countUploadItems, groupUploads } from '../../controllers/profile/pendingUploads';
 import { runInBackground } from '../../controllers/runtime/toasts';
 import type { Session } from '../../controllers/session/Session';
-import { useStore } from 'zustand';
 
 export function usePendingUploads({ queue, runtime, storage }: Session) {
   const operationsByKey = useStore(queue.store, (state) => state.operations);

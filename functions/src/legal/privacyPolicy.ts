@@ -55,10 +55,10 @@ export const PRIVACY_POLICY: LegalDocument = {
           de: 'Das Mitteilungs-Token deines Handys und die Store-Kennung jedes Kaufs. Deine Zahlungsdaten sehen wir nie.',
         },
         {
-          en: 'To limit abuse of emailed codes, counters under a hash of the email address and of the IP address, which expire after a day at most. Our host also keeps request logs with IP addresses.',
-          es: 'Para limitar el abuso de los códigos por correo, contadores bajo un hash del correo y de la dirección IP, que caducan en un día como máximo. Nuestro alojamiento también guarda registros de peticiones con direcciones IP.',
-          it: 'Per limitare l’abuso dei codici via email, contatori legati a un hash dell’email e dell’indirizzo IP, che scadono al massimo dopo un giorno. Il nostro hosting conserva anche i log delle richieste con gli indirizzi IP.',
-          de: 'Gegen Missbrauch von E-Mail-Codes: Zähler unter einem Hash der E-Mail- und der IP-Adresse, die spätestens nach einem Tag ablaufen. Unser Hoster führt außerdem Zugriffsprotokolle mit IP-Adressen.',
+          en: 'To limit abuse, usage counters under a hash of the account’s id, email address or IP address, which expire after a day at most. Our host also keeps request logs with IP addresses.',
+          es: 'Para limitar los abusos, contadores de uso bajo un hash del identificador de la cuenta, del correo o de la dirección IP, que caducan en un día como máximo. Nuestro alojamiento también guarda registros de peticiones con direcciones IP.',
+          it: 'Per limitare gli abusi, contatori d’uso legati a un hash dell’identificativo dell’account, dell’email o dell’indirizzo IP, che scadono al massimo dopo un giorno. Il nostro hosting conserva anche i log delle richieste con gli indirizzi IP.',
+          de: 'Gegen Missbrauch: Nutzungszähler unter einem Hash der Kontokennung, der E-Mail- oder der IP-Adresse, die spätestens nach einem Tag ablaufen. Unser Hoster führt außerdem Zugriffsprotokolle mit IP-Adressen.',
         },
       ],
     },
@@ -72,10 +72,10 @@ export const PRIVACY_POLICY: LegalDocument = {
       listTag: 'ul',
       paragraphs: [
         {
-          en: 'Anyone who holds one of your follow links sees your name and that walk’s route, progress, overnight stops and photos, until you revoke the link. They never see your journal entries.',
-          es: 'Quien tenga uno de tus enlaces ve tu nombre y la ruta, el avance, las pernoctas y las fotos de ese camino, hasta que lo revoques. Nunca ve las notas de tu diario.',
-          it: 'Chi ha uno dei tuoi link vede il tuo nome e percorso, avanzamento, pernottamenti e foto di quel cammino, finché non lo revochi. Non vede mai le note del diario.',
-          de: 'Wer einen deiner Begleiter-Links hat, sieht deinen Namen sowie Route, Fortschritt, Übernachtungen und Fotos dieser Wanderung, bis du den Link widerrufst. Deine Tagebucheinträge sieht niemand von ihnen.',
+          en: 'Anyone who holds one of your follow links sees your name and that walk’s route, progress, stage times, overnight stops, photos and added places, until you revoke the link. They never see your GPS track or your journal entries.',
+          es: 'Quien tenga uno de tus enlaces ve tu nombre y la ruta, el avance, los tiempos de etapa, las pernoctas, las fotos y los lugares añadidos de ese camino, hasta que lo revoques. Nunca ve tu recorrido GPS ni las notas de tu diario.',
+          it: 'Chi ha uno dei tuoi link vede il tuo nome e percorso, avanzamento, tempi di tappa, pernottamenti, foto e luoghi aggiunti di quel cammino, finché non lo revochi. Non vede mai la traccia GPS né le note del diario.',
+          de: 'Wer einen deiner Begleiter-Links hat, sieht deinen Namen sowie Route, Fortschritt, Etappenzeiten, Übernachtungen, Fotos und hinzugefügte Orte dieser Wanderung, bis du den Link widerrufst. Deine GPS-Strecke und deine Tagebucheinträge bleiben verborgen.',
         },
         {
           en: 'Only if you turn visibility on, pilgrims on your route see your name and your position along it, rounded to 500 m, for up to 12 hours.',

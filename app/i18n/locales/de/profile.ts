@@ -44,6 +44,8 @@ export const profile: typeof en.profile = {
       '{{count}} Eintrag ist nur auf diesem Handy. Er wird bei der nächsten Anmeldung hier hochgeladen und geht verloren, wenn du die App löschst.',
     unsynced_other:
       '{{count}} Einträge sind nur auf diesem Handy. Sie werden bei der nächsten Anmeldung hier hochgeladen und gehen verloren, wenn du die App löschst.',
+    stillVisible:
+      'Ohne Empfang bleibt deine letzte grobe Position bis zu 12 Stunden für andere Pilger sichtbar.',
   },
   uploads: {
     title: 'Offene Uploads',

@@ -42,6 +42,8 @@ export const profile = {
       '{{count}} item is only on this phone. It uploads when you sign in here again, and is lost if you remove the app.',
     unsynced_other:
       '{{count}} items are only on this phone. They upload when you sign in here again, and are lost if you remove the app.',
+    stillVisible:
+      'Without signal, your last rough position stays visible to other pilgrims for up to 12 hours.',
   },
   uploads: {
     title: 'Pending uploads',

@@ -44,6 +44,8 @@ export const profile: typeof en.profile = {
       '{{count}} elemento solo está en este móvil. Se subirá cuando vuelvas a entrar aquí y se perderá si borras la app.',
     unsynced_other:
       '{{count}} elementos solo están en este móvil. Se subirán cuando vuelvas a entrar aquí y se perderán si borras la app.',
+    stillVisible:
+      'Sin cobertura, tu última posición aproximada sigue visible para otros peregrinos hasta 12 horas.',
   },
   uploads: {
     title: 'Subidas pendientes',

@@ -44,6 +44,8 @@ export const profile: typeof en.profile = {
       '{{count}} elemento è solo su questo telefono. Sarà caricato quando rientri da qui e andrà perso se rimuovi l’app.',
     unsynced_other:
       '{{count}} elementi sono solo su questo telefono. Saranno caricati quando rientri da qui e andranno persi se rimuovi l’app.',
+    stillVisible:
+      'Senza segnale, la tua ultima posizione indicativa resta visibile agli altri pellegrini fino a 12 ore.',
   },
   uploads: {
     title: 'Caricamenti in attesa',
