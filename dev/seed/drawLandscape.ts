@@ -1,5 +1,5 @@
+import { SCALLOP_PATH } from '@vieira/core';
 import { range } from 'es-toolkit';
-import { SCALLOP_PATH } from '../../app/components/Covers/scallopPath';
 
 const WIDTH = 1200;
 const HEIGHT = 900;

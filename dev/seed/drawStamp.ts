@@ -1,4 +1,4 @@
-import { SCALLOP_PATH } from '../../app/components/Covers/scallopPath';
+import { SCALLOP_PATH } from '@vieira/core';
 import { escape } from 'es-toolkit';
 
 const INK_COLORS = ['#24479c', '#b3263a', '#1f6b4a', '#5b3391', '#2b2b33'];

@@ -1,20 +1,21 @@
 import { parseMediaFileId } from '@vieira/core';
-import type { Auth } from 'firebase-admin/auth';
 import { onRequest } from 'firebase-functions/https';
+import { isActiveCaller } from '../common/createCallable';
 import type { FunctionServices } from '../FunctionServices';
 import { fetchMediaFile } from './fetchMediaFile';
 
-/** Returns the user id of a `Bearer <ID token>` header, or null if it is missing or invalid. */
-async function authenticateUser(auth: Auth, authorization = ''): Promise<string | null> {
+/** Returns the user id of a `Bearer <ID token>` header, or null if it is invalid or revoked. */
+async function authenticateUser(
+  services: FunctionServices,
+  authorization = '',
+): Promise<string | null> {
   const [scheme, idToken] = authorization.split(' ');
   if (scheme !== 'Bearer' || !idToken) return null;
-  return auth.verifyIdToken(idToken).then(
-    ({ uid }) => uid,
-    () => null,
-  );
+  const token = await services.auth.verifyIdToken(idToken).catch(() => null);
+  return token && (await isActiveCaller(services, { uid: token.uid, token })) ? token.uid : null;
 }
 
-export function createMediaFunctions({ auth, firestore }: FunctionServices) {
+export function createMediaFunctions(services: FunctionServices) {
   return {
     /** `GET /media/{fileId}` serves a JPEG to its owner. */
     media: onRequest(async (request, response) => {
@@ -24,13 +25,13 @@ export function createMediaFunctions({ auth, firestore }: FunctionServices) {
         response.set('Allow', 'GET').sendStatus(405);
         return;
       }
-      const userId = await authenticateUser(auth, request.get('Authorization'));
+      const userId = await authenticateUser(services, request.get('Authorization'));
       if (userId === null) {
         response.set('WWW-Authenticate', 'Bearer').sendStatus(401);
         return;
       }
       const reference = parseMediaFileId(request.path.slice(1));
-      const file = reference && (await fetchMediaFile(firestore, reference));
+      const file = reference && (await fetchMediaFile(services.firestore, reference));
       if (file?.ownerId === userId) response.type('image/jpeg').send(file.bytes);
       else response.sendStatus(404);
     }),

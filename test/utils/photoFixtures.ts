@@ -1,0 +1,40 @@
+import { DAY_MS, getLocalDate, type Photo, type Walk } from '@vieira/core';
+import { range } from 'es-toolkit';
+import { addPhotos } from '../../app/controllers/photos/addPhotos';
+import type { Session } from '../../app/controllers/session/Session';
+import { createPickedPhoto } from '../fakes/createFakePhotoServices';
+
+/** Returns uploaded photo records, spread evenly over the first `dayCount` days of `walk`. */
+export function buildPhotos(walk: Walk, photoCount: number, dayCount = 1): Photo[] {
+  return range(photoCount).map((index) => {
+    const takenAt = walk.createdAt + Math.floor((index * dayCount) / photoCount) * DAY_MS + index;
+    return {
+      id: `photo-${index}`,
+      ownerId: walk.ownerId,
+      updatedAt: takenAt,
+      walkId: walk.id,
+      url: `https://media.invalid/photos.photo-${index}.image`,
+      lon: null,
+      lat: null,
+      width: 1600,
+      height: 1200,
+      takenAt,
+      date: getLocalDate(takenAt),
+    };
+  });
+}
+
+/** Gives the phone the records of `photos` without their files, as a restore does. */
+export function restorePhotoRecords(session: Session, photos: readonly Photo[]): Promise<void> {
+  return session.records.photos.mergeRemoteRecords(
+    photos.map((photo) => ({ id: photo.id, syncedAt: photo.updatedAt, data: photo })),
+  );
+}
+
+/** Imports one photo through the app's own code and returns its id. */
+export async function addLibraryPhoto(session: Session, walkId: string): Promise<string> {
+  const request = { collection: 'photos', walkId, source: 'library' } as const;
+  const [photoId] = (await addPhotos(session, request, [createPickedPhoto()])).photoIds;
+  if (!photoId) throw new Error(`No photo was added to walk "${walkId}"`);
+  return photoId;
+}
