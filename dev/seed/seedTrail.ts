@@ -22,14 +22,14 @@ interface SeedPosition {
   ageMinutes?: number;
 }
 
-function getRoute(routeId: string): Route {
+export function getCatalogRoute(routeId: string): Route {
   const route = catalog.getRoute(routeId);
   if (!route) throw new Error(`routeId "${routeId}" is not in the catalog`);
   return route;
 }
 
 function resolvePosition({ routeId, kmAlong, ageMinutes = 0 }: SeedPosition) {
-  const route = getRoute(routeId);
+  const route = getCatalogRoute(routeId);
   return {
     route,
     kmAlong: roundSharedKm(clamp(kmAlong, 0, route.totalKm)),
@@ -139,7 +139,7 @@ export async function seedTrail(
     displayName,
   });
   const stageEndKm =
-    findNextStageEnd(getRoute(routeId).stages, roundSharedKm(kmAlong))?.kmAlong ?? kmAlong;
+    findNextStageEnd(getCatalogRoute(routeId).stages, roundSharedKm(kmAlong))?.kmAlong ?? kmAlong;
   const positions = [
     { name: 'Giulia', kmAlong: kmAlong + 2, ageMinutes: 4 },
     { name: 'Tomás', kmAlong: kmAlong + 4.5, ageMinutes: 18 },

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ViewProps } from 'react-native';
 import { usePersonMenu } from '../../hooks/connections/usePersonMenu';
 import { useVisiblePosts } from '../../hooks/trail/useNearbyPosts';
 import { useTrailLocation } from '../../hooks/trail/useTrailLocation';
@@ -10,8 +11,13 @@ import { PersonMenuSheets } from '../Moderation/PersonMenuSheets';
 import { DeletePostSheet } from './DeletePostSheet';
 import { PostContent } from './PostContent';
 
+interface PostSheetProps extends Pick<ViewProps, 'onLayout'> {
+  postId: string | null;
+  onClose: () => void;
+}
+
 /** Shows one of `useNearbyPosts`, and closes when it expires, is deleted or its author is blocked. */
-export function PostSheet({ postId, onClose }: { postId: string | null; onClose: () => void }) {
+export function PostSheet({ postId, onClose, onLayout }: PostSheetProps) {
   const { t } = useTranslation('trail');
   const session = useSession();
   const now = useNow();
@@ -35,6 +41,7 @@ export function PostSheet({ postId, onClose }: { postId: string | null; onClose:
     <>
       <Sheet
         isBackdropClear
+        onLayout={onLayout}
         isOpen={post !== undefined && !isCovered}
         onClose={onClose}
         title={t('post.sheetTitle')}

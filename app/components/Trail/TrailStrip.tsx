@@ -18,7 +18,7 @@ const LINE_HEIGHT = 4;
 function Marker({ count = 0, children }: { count?: number; children: ReactNode }) {
   const styles = useStyles();
   return (
-    <View style={styles.marker}>
+    <View>
       {children}
       <View style={styles.badge}>
         <CountBadge count={count} />
@@ -119,7 +119,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   walkedLine: { height: LINE_HEIGHT, borderRadius: RADIUS.round, backgroundColor: colors.primary },
   slot: { flex: 1, alignItems: 'center' },
-  marker: { padding: 2, borderRadius: RADIUS.round, backgroundColor: colors.surface },
   badge: { position: 'absolute', top: -7, right: -5 },
   symbol: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center' },
   viewer: { borderRadius: RADIUS.round, backgroundColor: MAP_COLORS.position },

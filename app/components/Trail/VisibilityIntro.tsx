@@ -14,6 +14,7 @@ import {
   GradientCard,
   ListCard,
   ListRow,
+  Row,
   ScreenScroll,
 } from '../Common';
 
@@ -62,15 +63,10 @@ export function VisibilityIntro({ session }: { session: Session }) {
           />
         ))}
       </Column>
-      <Column gap="xs">
-        <Button icon="eye" label={t('visibility.show')} onPress={() => choice.run(true)} />
-        <Button
-          isCompact
-          variant="text"
-          label={t('intro.decline')}
-          onPress={() => choice.run(false)}
-        />
-      </Column>
+      <Row wrap>
+        <Button grow variant="tonal" label={t('intro.decline')} onPress={() => choice.run(false)} />
+        <Button grow icon="eye" label={t('visibility.show')} onPress={() => choice.run(true)} />
+      </Row>
     </ScreenScroll>
   );
 }
