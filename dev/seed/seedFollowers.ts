@@ -1,7 +1,8 @@
-import { HOUR_MS, type Encouragement, type FollowLink, type Walk } from '@vieira/core';
+import { HOUR_MS, type FollowLink, type Walk } from '@vieira/core';
 import { createRecordDocument } from '../../functions/src/common/documents';
 import { createToken, hashText } from '../../functions/src/common/tokens';
 import { getFunctionsUrl } from '../addresses';
+import { buildEncouragement } from './buildEncouragement';
 import { seedRecords, type AdminClients } from './seedRecords';
 
 /** The first message of each follower is the newest. */
@@ -43,21 +44,6 @@ export async function seedInvite(
   const document = { ...createRecordDocument(invite), tokenHash: hashText(token) };
   await firestore.collection('followInvites').doc(invite.id).set(document);
   return { invite, token, url: `${getFunctionsUrl(process.env.DEV_PUBLIC_HOST)}/follow/${token}` };
-}
-
-export function buildEncouragement(walk: Walk, fields: Partial<Encouragement> = {}): Encouragement {
-  return {
-    id: crypto.randomUUID(),
-    ownerId: walk.ownerId,
-    updatedAt: walk.createdAt,
-    walkId: walk.id,
-    inviteId: 'invite',
-    senderName: 'Mum',
-    text: 'So proud of you.',
-    sentAt: walk.updatedAt,
-    readAt: null,
-    ...fields,
-  };
 }
 
 /** Seeds three followers and their messages, the newest unread. Returns a working link. */

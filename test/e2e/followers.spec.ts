@@ -3,7 +3,7 @@ import { countCharacters } from '@vieira/core';
 import { sumBy } from 'es-toolkit';
 import { seedPhotos } from '../../dev/seed/seedPhotos';
 import { seedFollowedWalk, seedUnfollowedWalk, seedWalkPlace } from '../utils/followerFixtures';
-import { fillField, findText, pressButton, waitUntilSynced } from './support/actions';
+import { fillField, findText, pressButton, selectTab, waitUntilSynced } from './support/actions';
 import { expect, test } from './support/fixtures';
 import {
   createInvite,
@@ -110,7 +110,8 @@ test('a deleted place leaves the follow page', async ({ admin, openApp, page }) 
 
   await selectTab(app, 'Profile');
   await pressButton(app, /My places/);
-  await pressButton(app, `Delete ${place.name}`);
+  await pressButton(app, new RegExp(place.name));
+  await pressButton(app, 'Delete');
   await pressButton(app, 'Delete place');
   await waitUntilSynced(app);
   await triggerRefresh(page);

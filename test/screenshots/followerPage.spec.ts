@@ -52,6 +52,7 @@ async function capturePage(page: Page, name: string, germanUrl?: string): Promis
       await page.setViewportSize(variant);
       await page.emulateMedia({ colorScheme: variant.colorScheme, reducedMotion: 'reduce' });
       if (germanUrl && variant.width === 320) await page.goto(germanUrl);
+      await page.evaluate(() => window.scrollTo(0, 0));
       await page.evaluate(() =>
         Promise.all(
           Array.from(document.images)

@@ -1,4 +1,4 @@
-import { AggregateQuery, DocumentReference, Query } from 'firebase-admin/firestore';
+import { DocumentReference, Query, type Firestore } from 'firebase-admin/firestore';
 
 const INDEX_ENTRIES_PER_READ = 1000;
 
@@ -22,16 +22,21 @@ function observeResults<Result>(
  * Counts the Admin SDK's reads outside transactions during `task`, as Firestore bills them: one for
  * each document, at least one for a query, and one for each 1,000 index entries that are counted.
  */
-export async function countFirestoreReads(task: () => unknown): Promise<number> {
+export async function countFirestoreReads(
+  firestore: Firestore,
+  task: () => unknown,
+): Promise<number> {
   let readCount = 0;
   const addReads = (count: number) => {
     readCount += Math.max(Math.ceil(count), 1);
   };
+  // firebase-admin does not export the AggregateQuery class.
+  const countQuery = firestore.collection('any').count();
   const restoreFunctions = [
     observeResults(DocumentReference.prototype, () => addReads(1)),
     observeResults(Query.prototype, (snapshot) => addReads(snapshot.size)),
-    observeResults(AggregateQuery.prototype, (snapshot) =>
-      addReads(Number(snapshot.data().count) / INDEX_ENTRIES_PER_READ),
+    observeResults(Object.getPrototypeOf(countQuery) as typeof countQuery, (snapshot) =>
+      addReads(snapshot.data().count / INDEX_ENTRIES_PER_READ),
     ),
   ];
   try {

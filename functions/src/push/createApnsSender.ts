@@ -1,8 +1,14 @@
 import { MINUTE_MS, SECOND_MS, type Clock } from '@vieira/core';
 import { importPKCS8, SignJWT } from 'jose';
 import { once } from 'node:events';
-import { connect, type IncomingHttpStatusHeader, type OutgoingHttpHeaders } from 'node:http2';
+import {
+  connect,
+  type ClientHttp2Session,
+  type IncomingHttpStatusHeader,
+  type OutgoingHttpHeaders,
+} from 'node:http2';
 import { text as readText } from 'node:stream/consumers';
+import pTimeout from 'p-timeout';
 import type { GetSetting } from '../common/settings';
 import type { PushSender } from './PushSender';
 
@@ -19,6 +25,18 @@ interface ApnsDependencies {
   clock: Clock;
   origins?: typeof APNS_ORIGINS;
   timeoutMs?: number;
+}
+
+async function sendRequest(
+  session: ClientHttp2Session,
+  headers: OutgoingHttpHeaders,
+  body: object,
+) {
+  const stream = session.request({ ':method': 'POST', ...headers });
+  session.on('error', (error: Error) => stream.destroy(error));
+  stream.end(JSON.stringify(body));
+  const [response] = (await once(stream, 'response')) as [IncomingHttpStatusHeader];
+  return { status: response[':status'], text: await readText(stream) };
 }
 
 export function createApnsSender({
@@ -49,12 +67,7 @@ export function createApnsSender({
   async function postJson(origin: string, headers: OutgoingHttpHeaders, body: object) {
     const session = connect(origin);
     try {
-      const signal = AbortSignal.timeout(timeoutMs);
-      const stream = session.request({ ':method': 'POST', ...headers }, { signal });
-      session.on('error', (error: Error) => stream.destroy(error));
-      stream.end(JSON.stringify(body));
-      const [response] = (await once(stream, 'response', { signal })) as [IncomingHttpStatusHeader];
-      return { status: response[':status'], text: await readText(stream) };
+      return await pTimeout(sendRequest(session, headers, body), { milliseconds: timeoutMs });
     } finally {
       session.destroy();
     }

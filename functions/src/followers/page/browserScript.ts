@@ -87,6 +87,7 @@ addEventListener('submit', async (event) => {
   const nextSection = nextDocument?.getElementById('message');
   if (nextSection) {
     findElement('message').replaceWith(nextSection);
+    if (findElement('text')) updateCounter();
     nextSection.querySelector('[aria-invalid="true"], form > .notice')?.focus();
   } else {
     form.querySelector(':scope > .notice')?.remove();

@@ -31,7 +31,8 @@ export const MAP_CSS = `
 .marker { transform: scale(var(--scale)); }
 .small-markers :is(.stop, .place) { transform: scale(calc(var(--scale) * 0.58)); }
 .stop { fill: var(--casing); stroke: #17141c; stroke-width: 2.5; }
-.place { fill: var(--position); stroke: var(--casing); stroke-width: 1.5; stroke-linejoin: round; }
+.village { fill: var(--casing); stroke: #17141c; }
+.place { transform: scale(calc(var(--scale) * 0.8)); fill: var(--remaining); stroke: var(--casing); stroke-width: 1.5; stroke-linejoin: round; }
 .place .glyph { fill: none; stroke-width: 2.6; stroke-linecap: round; }
 .walker { fill: var(--position); stroke: var(--casing); stroke-width: 3; }
 .halo { stroke: none; opacity: 0.28; }
@@ -58,6 +59,7 @@ export const MAP_CSS = `
 
 @media (prefers-color-scheme: dark) {
   .map { --land: #232c23; --grid: rgb(194 203 187 / 12%); }
+  .line { --casing: var(--land); --remaining: #b9abe3; --walked: var(--primary-text); }
   .map-tiles { filter: brightness(0.3) contrast(1.15) saturate(1.2) hue-rotate(18deg); }
 }
 @media ${SPLIT_LAYOUT_QUERY} {

@@ -7,6 +7,8 @@ const LABEL_HEIGHT = 16;
 const LABEL_OFFSET = 21;
 const MARKER_SIZE = 12;
 const EDGE_MARGIN = 6;
+/** Two labels on points closer than this would be ambiguous. */
+const MIN_POINT_SPACING = 44;
 const MAX_LABEL_LENGTH = 28;
 
 export interface LabelRequest {
@@ -41,8 +43,8 @@ function truncateLabel(text: string): string {
 
 /**
  * Puts each label above or below its point, in order of priority, for markers drawn at `scale`.
- * A label is dropped if it repeats another, or if both positions overlap a label or a marker. The
- * first label may overlap markers.
+ * A label is dropped if it repeats or crowds another, or if both positions overlap a label or a
+ * marker. The first label may overlap markers.
  */
 export function placeLabels(requests: readonly LabelRequest[], scale: number): PlacedLabel[] {
   const markerSize = MARKER_SIZE * scale;
@@ -58,7 +60,12 @@ export function placeLabels(requests: readonly LabelRequest[], scale: number): P
     const text = truncateLabel(request.text);
     const [pointX, pointY] = request.point;
     const isVisible = pointX >= 0 && pointX <= MAP_WIDTH && pointY >= 0 && pointY <= MAP_HEIGHT;
-    if (!isVisible || labels.some((label) => label.text === text)) continue;
+    const isRedundant = labels.some(
+      ({ text: otherText, point: [otherX, otherY] }) =>
+        otherText === text ||
+        Math.hypot(otherX - pointX, otherY - pointY) < MIN_POINT_SPACING * scale,
+    );
+    if (!isVisible || isRedundant) continue;
 
     const width = (text.length * CHARACTER_WIDTH + 2 * EDGE_MARGIN) * scale;
     const x = clamp(pointX, width / 2, MAP_WIDTH - width / 2);

@@ -1,4 +1,4 @@
-import { getCoordinates, getPointAtKm, roundSharedKm, sliceLine } from '@vieira/core';
+import { getCoordinates, getPointAtKm, roundSharedKm, sliceLine, type Village } from '@vieira/core';
 import { html } from 'hono/html';
 import { renderBrand, type Markup } from '../../web/page';
 import type { WalkContent } from '../fetchWalkContent';
@@ -43,7 +43,7 @@ function renderLabels(requests: LabelRequest[]): Markup[] {
   );
 }
 
-function renderMarkers(viewport: MapViewport, content: WalkContent): Markup[] {
+function renderMarkers(viewport: MapViewport, content: WalkContent, villages: Village[]): Markup[] {
   const { walk, route, position, stages, places, status } = content;
   const locateLabel = (text: string, km: number) => ({
     text,
@@ -55,16 +55,18 @@ function renderMarkers(viewport: MapViewport, content: WalkContent): Markup[] {
     locateLabel(walk.startName, walk.startKm),
     ...stages.map(({ endName, endKm }) => locateLabel(endName, endKm)).reverse(),
   ];
+  const villageLabels = villages.map(({ name, kmAlong }) => locateLabel(name, kmAlong));
   const walkerDot = html`<circle class="halo" r="20" /><circle r="8.5" />`;
   const isOnRoute = status !== 'notStarted' && status !== 'finished';
 
   return [
+    ...villageLabels.map(({ point }) => renderMarker(point, 'village', html`<circle r="2.5" />`)),
     ...stops.map(({ text, point }) =>
       renderMarker(point, 'stop', html`<title>${text}</title><circle r="5" />`),
     ),
     ...places.map((place) => renderPlacePin(viewport, place)),
     ...(isOnRoute ? [renderMarker(walker.point, `walker ${status}`, walkerDot)] : []),
-    ...renderLabels([walker, ...stops]),
+    ...renderLabels([walker, ...stops, ...villageLabels]),
   ];
 }
 
@@ -111,6 +113,14 @@ export function renderMapSection(
       <path class="casing" d="${pathData}" /><path d="${pathData}" />
     </g>`;
   };
+  const villages = isDetail
+    ? route.villages.filter(
+        (village) =>
+          Math.abs(village.kmAlong - kmAlong) <= framed &&
+          village.kmAlong >= walk.startKm &&
+          village.kmAlong <= walk.endKm,
+      )
+    : [];
   const hasSmallMarkers = !isDetail && walk.endKm - walk.startKm > SMALL_MARKER_THRESHOLD_KM;
   const isMapbox = tileUrlTemplate !== null && new URL(tileUrlTemplate).host === 'api.mapbox.com';
 
@@ -123,7 +133,8 @@ export function renderMapSection(
       aria-label="${map.formatDescription(walk.startName, walk.endName)}"
     >
       ${renderLine('remaining', kmAlong, kmAlong + drawn)}
-      ${renderLine('walked', kmAlong - drawn, kmAlong)} ${renderMarkers(viewport, content)}
+      ${renderLine('walked', kmAlong - drawn, kmAlong)}
+      ${renderMarkers(viewport, content, villages)}
     </svg>
     <div class="map-controls">
       ${renderBrand()}

@@ -29,7 +29,8 @@ ul, dl, dd, figure { margin: 0; padding: 0; list-style: none; }
 .panel { position: relative; margin-top: -24px; padding: 20px max(16px, 50% - 300px) 0; border-radius: 24px 24px 0 0; background: var(--background); }
 .headline { display: grid; justify-items: start; gap: 4px; }
 .headline h1 { margin-top: 4px; }
-.privacy { margin-top: 16px; text-align: center; }
+#age { display: inline-block; }
+.privacy { text-wrap: balance; margin-top: 16px; text-align: center; }
 .privacy .icon { width: 1em; vertical-align: -0.28em; }
 
 .figures { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 4px 12px; padding-right: 6%; }
@@ -56,7 +57,7 @@ progress::-moz-progress-bar { border-radius: 4px; background: var(--gradient); }
   width: 100%; padding: 11px 14px; border: 1px solid var(--border); border-radius: 12px;
   background: var(--background); color: inherit; font: inherit; font-size: 1rem;
 }
-.field textarea { resize: vertical; }
+.field textarea { min-height: 92px; max-height: 50vh; field-sizing: content; resize: vertical; }
 .field :focus-visible { outline-offset: -1px; }
 .field :is(input, textarea)[aria-invalid="true"] { border-color: var(--danger); }
 .field-error, #counter.exceeded { color: var(--danger); font-weight: 700; }

@@ -1,3 +1,4 @@
+import type { MediaVariant } from '@vieira/core';
 import { html } from 'hono/html';
 import type { Markup } from '../../web/page';
 import type { SharedPhoto } from '../sharedRecords';
@@ -5,11 +6,15 @@ import { renderIcon } from './icons';
 import type { PageView } from './pageView';
 
 /** Without JavaScript the link opens the full-size image itself. */
-export function renderPhotoLink(view: PageView, { id, date }: SharedPhoto): Markup {
+export function renderPhotoLink(
+  view: PageView,
+  { id, date }: SharedPhoto,
+  variant: MediaVariant = 'thumbnail',
+): Markup {
   const photoPath = `${view.linkPath}/photos/${id}`;
   const description = view.strings.photos.formatDescription(view.formatDate(date, 'long'));
   return html`<a class="photo" href="${photoPath}/image">
-    <img loading="lazy" src="${photoPath}/thumbnail" alt="${description}" />
+    <img loading="lazy" src="${photoPath}/${variant}" alt="${description}" />
   </a>`;
 }
 

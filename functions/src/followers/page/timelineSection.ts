@@ -30,12 +30,15 @@ function renderStage(view: PageView, stage: SharedStage): Markup {
 }
 
 function renderPhotos(view: PageView, { date, photos, photoCount }: TimelineDay): Markup {
+  // The first cell is wider than a thumbnail.
+  const links = photos.map((photo, index) =>
+    renderPhotoLink(view, photo, index === 0 ? 'image' : 'thumbnail'),
+  );
   const galleryLink = html`<a class="gallery-link" href="${view.createUrl(`/days/${date}`)}">
     <span>${view.strings.photos.formatShowAll(photoCount)}</span>
   </a>`;
   return html`<div class="mosaic mosaic-${photos.length}">
-    ${photos.map((photo) => renderPhotoLink(view, photo))}
-    ${photoCount > photos.length && galleryLink}
+    ${links} ${photoCount > photos.length && galleryLink}
   </div>`;
 }
 

@@ -1,0 +1,168 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { AppError, issueFollowLinkCallable, type FollowLinkRequest } from '@vieira/core';
+import { buildEncouragement } from '../../dev/seed/buildEncouragement';
+import { createTestServices } from '../../test/utils/createTestServices';
+import { flushPromises } from '../../test/utils/flushPromises';
+import { renderWithProviders } from '../../test/utils/renderWithProviders';
+import { addWalk, startSession } from '../../test/utils/startRuntime';
+import { issueFollowLink } from '../controllers/followers/invites';
+
+const LINK_URL = 'https://vieira.example/follow/token';
+
+async function startPhone() {
+  const services = createTestServices();
+  const session = await startSession(services);
+  const { walk } = await addWalk(session);
+  const handleRequest = jest.fn((request: FollowLinkRequest) => ({
+    url: LINK_URL,
+    invite: {
+      ...request,
+      ownerId: session.userId,
+      status: 'active' as const,
+      createdAt: 1,
+      updatedAt: 1,
+      lastOpenedAt: null,
+    },
+  }));
+  services.functionClient.setHandler(issueFollowLinkCallable, handleRequest);
+  return {
+    services,
+    session,
+    walk,
+    handleRequest,
+    addInvite: () => issueFollowLink(session, { id: 'invite', walkId: walk.id, label: 'Mum' }),
+    receiveMessage: () =>
+      services.recordBackend.writeRecord(
+        'encouragements',
+        buildEncouragement(walk, { id: 'message' }),
+      ),
+    renderFollowers: () => renderWithProviders(session.runtime, 'Followers', { walkId: walk.id }),
+    setOnline: (isOnline: boolean) =>
+      runUpdate(() => session.runtime.deviceStore.setState({ isOnline })),
+  };
+}
+
+async function runUpdate(update: () => unknown): Promise<void> {
+  await act(async () => {
+    await update();
+    await flushPromises();
+  });
+}
+
+async function pressButton(name: string | RegExp): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
+  await act(flushPromises);
+}
+
+async function submitInviteForm(label: string): Promise<void> {
+  await pressButton('Invite someone');
+  await fireEventAsync.changeText(screen.getByLabelText('Who is it for?'), label);
+  await pressButton('Create link');
+}
+
+describe('invites', () => {
+  it('shares a new link', async () => {
+    const { services, renderFollowers } = await startPhone();
+    await renderFollowers();
+    await submitInviteForm('Mum');
+    await pressButton('Share link');
+    expect(services.sharing.sharedTexts).toEqual([expect.stringContaining(LINK_URL)]);
+  });
+
+  it('asks for notification permission at the first invite', async () => {
+    const { services, renderFollowers } = await startPhone();
+    await renderFollowers();
+    await submitInviteForm('Mum');
+    expect(await services.push.getPermission()).toBe('granted');
+  });
+
+  it('repeats the same request after a timeout', async () => {
+    const { handleRequest, renderFollowers } = await startPhone();
+    handleRequest.mockImplementationOnce(() => {
+      throw new AppError('timeout', 'No response');
+    });
+    await renderFollowers();
+    await submitInviteForm('Mum');
+    expect(screen.getByText(/That took too long/)).toBeOnTheScreen();
+
+    await pressButton('Create link');
+
+    expect(handleRequest.mock.calls[1]).toEqual(handleRequest.mock.calls[0]);
+  });
+
+  it('cannot be created offline', async () => {
+    const { renderFollowers, setOnline } = await startPhone();
+    await renderFollowers();
+    await setOnline(false);
+    await pressButton('Invite someone');
+    expect(screen.getByRole('button', { name: 'Create link' })).toBeDisabled();
+  });
+
+  it('shows the new link after a replacement', async () => {
+    const { addInvite, renderFollowers } = await startPhone();
+    await addInvite();
+    await renderFollowers();
+    await pressButton(/Mum/);
+    await pressButton(/Get a new link/);
+    await pressButton('Replace link');
+    expect(screen.getByText(LINK_URL)).toBeOnTheScreen();
+  });
+
+  it('shows an offline revocation as pending until it syncs', async () => {
+    const { addInvite, renderFollowers, setOnline } = await startPhone();
+    await addInvite();
+    await renderFollowers();
+    await setOnline(false);
+    await pressButton(/Mum/);
+    await pressButton(/Stop this person/);
+    await pressButton('Revoke link');
+    expect(screen.getByText('Revocation pending')).toBeOnTheScreen();
+
+    await setOnline(true);
+
+    expect(screen.getByText('Revoked')).toBeOnTheScreen();
+  });
+
+  it('offers the system settings when notifications are denied', async () => {
+    const { services, addInvite, renderFollowers } = await startPhone();
+    await services.push.setPermission('denied');
+    services.device.setForeground(true);
+    await addInvite();
+    await renderFollowers();
+    await pressButton('Open settings');
+    expect(services.device.openedUrls).toEqual(['app-settings:']);
+  });
+});
+
+describe('a notification tapped at a cold start', () => {
+  async function launchFromTap() {
+    const phone = await startPhone();
+    phone.services.push.emitTap({ walkId: phone.walk.id, encouragementId: 'message' });
+    await renderWithProviders(phone.session.runtime, 'Tabs');
+    return phone;
+  }
+
+  it('highlights the message once it arrives', async () => {
+    await runUpdate((await launchFromTap()).receiveMessage);
+    expect(await screen.findByTestId('highlighted-encouragement')).toHaveTextContent(/So proud/);
+  });
+
+  it('marks the message as read', async () => {
+    const { session, receiveMessage } = await launchFromTap();
+    await runUpdate(receiveMessage);
+    await act(flushPromises);
+    expect(session.records.encouragements.getRecord('message')?.readAt).toEqual(expect.any(Number));
+  });
+
+  it('says that the message needs signal while offline', async () => {
+    await (await launchFromTap()).setOnline(false);
+    expect(screen.getByText(/will appear as soon as you have signal/)).toBeOnTheScreen();
+  });
+
+  it('shows the empty state after the message is deleted', async () => {
+    await runUpdate((await launchFromTap()).receiveMessage);
+    await pressButton('Delete message from Mum');
+    await pressButton('Delete');
+    expect(screen.getByText('No messages yet')).toBeOnTheScreen();
+  });
+});

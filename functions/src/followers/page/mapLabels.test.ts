@@ -1,0 +1,25 @@
+import { placeLabels } from './mapLabels';
+
+it('moves a colliding label below its point', () => {
+  const labels = placeLabels(
+    [
+      { text: 'Melide', point: [300, 200] },
+      { text: 'Arzúa', point: [345, 200] },
+    ],
+    1,
+  );
+  expect(labels.map(({ offset }) => Math.sign(offset[1]))).toEqual([-1, 1]);
+});
+
+it('labels only the first of several close points', () => {
+  const labels = placeLabels(
+    ['Melide', 'Arzúa', 'Boente'].map((text) => ({ text, point: [300, 200] })),
+    1,
+  );
+  expect(labels.map(({ text }) => text)).toEqual(['Melide']);
+});
+
+it('shifts a label at the edge into the view box', () => {
+  const [label] = placeLabels([{ text: 'Santiago de Compostela', point: [5, 200] }], 1);
+  expect(label?.offset[0]).toBeGreaterThan(60);
+});
