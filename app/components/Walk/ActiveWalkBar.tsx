@@ -71,5 +71,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.inverseSurface,
   },
-  badge: { padding: SPACING.sm, borderRadius: RADIUS.round, backgroundColor: colors.primary },
+  badge: {
+    width: 38,
+    height: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.primary,
+  },
 }));

@@ -15,7 +15,7 @@ import { EmergencySheet } from './EmergencySheet';
 import { useWalkMapLayers } from './useWalkMapLayers';
 import { WalkStatusPill } from './WalkStatusPill';
 
-const FOLLOW_ZOOM = 13;
+const FOLLOW_ZOOM = 12.5;
 
 /** Follows the walker, or frames the day before the first fix, until a gesture moves the map. */
 function useFollowCamera({ route, stage, start, destination }: WalkDay) {
@@ -95,7 +95,7 @@ export function ActiveWalkMap({ session, day }: { session: Session; day: WalkDay
       <Row style={styles.mapActions}>
         <IconButton
           icon="medkit"
-          tone="surface"
+          tone="danger"
           label={t('emergency.title')}
           onPress={() => setIsEmergencyOpen(true)}
         />

@@ -1,4 +1,10 @@
-import { estimateRemainingMs, getStageDurationMs, MINUTE_MS, type WalkDay } from '@vieira/core';
+import {
+  estimateRemainingMs,
+  getStageDurationMs,
+  MINUTE_MS,
+  SECOND_MS,
+  type WalkDay,
+} from '@vieira/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
@@ -17,7 +23,7 @@ export function DayProfile({ day }: { day: WalkDay }) {
   const { route, stage, start, destination, kmAlong, remainingKm } = day;
   const { t } = useTranslation('walk');
   const { formatKm, formatTime, formatDuration } = useFormatter();
-  const now = useNow();
+  const now = useNow(5 * SECOND_MS);
   const remainingMs = estimateRemainingMs(remainingKm, {
     distanceKm: stage?.distanceKm ?? 0,
     durationMs: stage ? getStageDurationMs(stage, now) : 0,

@@ -4,6 +4,7 @@ import {
   getStageDurationMs,
   isAtDestination,
   listOvernightStops,
+  SECOND_MS,
   selectEndName,
   type OpenStage,
   type WalkDay,
@@ -27,7 +28,7 @@ export function EndStageSheet({ session, day, stage, ...sheetControl }: EndStage
   const { t } = useTranslation('walk');
   const { formatKm, formatDuration } = useFormatter();
   const navigation = useNavigation();
-  const now = useNow();
+  const now = useNow(sheetControl.isOpen ? SECOND_MS : undefined);
   const stops = listOvernightStops(route, kmAlong, getLocalDate(now));
   const finishesWalk = isAtDestination(walk, kmAlong);
 

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useWalkRecords } from '../../hooks/useRecords';
+import { MIN_OFFSET_KM } from '../../hooks/walk/useOffsetLabel';
 import { Pill, Row, Touchable } from '../Common';
 
 const AMENITY_PILLS = [
@@ -25,7 +26,8 @@ export function WalkPills({ day: { walk, route, kmAlong } }: { day: WalkDay }) {
       {AMENITY_PILLS.map(({ type, icon, tone }) => {
         const km = measureKmToAmenity(route, kmAlong, type);
         if (km === null) return null;
-        const label = t(`active.${type}`, { distance: formatKm(km) });
+        const distance = km < MIN_OFFSET_KM ? t('active.here') : formatKm(km);
+        const label = t(`active.${type}`, { distance });
         return <Pill key={type} icon={icon} tone={tone} label={label} />;
       })}
       <Touchable

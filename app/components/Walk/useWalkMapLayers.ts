@@ -1,5 +1,6 @@
 import { decodeTrack, getCoordinates, getPointAtKm, type WalkDay } from '@vieira/core';
-import { useMemo } from 'react';
+import { isEqual } from 'es-toolkit';
+import { useMemo, useState } from 'react';
 import { useNearbyPosts } from '../../hooks/trail/useNearbyPosts';
 import { useRecords } from '../../hooks/useRecords';
 import type { MapMarker, MapPin } from '../../services/map/MapView';
@@ -14,9 +15,17 @@ import { buildTrackLines } from './trackLines';
 /** The lines are sent to the native map with each new point, so only this much route is drawn. */
 const ROUTE_MARGIN_KM = 25;
 
+/** `useNearbyPosts` filters by a clock, so it returns a new array at each of its ticks. */
+function useStablePosts() {
+  const latestPosts = useNearbyPosts();
+  const [posts, setPosts] = useState(latestPosts);
+  if (!isEqual(posts, latestPosts)) setPosts(latestPosts);
+  return posts;
+}
+
 /** Returns the layers around the day's stage. Each keeps its identity until its content changes. */
 export function useWalkMapLayers({ walk, route, stage, start, destination }: WalkDay) {
-  const posts = useNearbyPosts();
+  const posts = useStablePosts();
   const places = useRecords('places');
   const { name: startName, kmAlong: dayStartKm } = start;
   const { name: endName, kmAlong: dayEndKm } = destination;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../useFormatter';
 
 /** A smaller offset would be formatted as 0.0 km. */
-const MIN_OFFSET_KM = 0.05;
+export const MIN_OFFSET_KM = 0.05;
 
 /** Returns a function that words a signed offset along the route: "1.5 km ahead". */
 export function useOffsetLabel(): (offsetKm: number) => string {

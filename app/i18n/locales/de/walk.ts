@@ -119,6 +119,7 @@ export const walk: typeof en.walk = {
     stageGuide: 'Etappenführer und Wetter',
     pauseWalk: 'Wanderung pausieren',
     pauseWalkDetail: 'Für eine längere Pause bis zur nächsten Etappe',
+    here: 'hier',
   },
   notice: {
     noSignal:
@@ -204,6 +205,6 @@ export const walk: typeof en.walk = {
   },
   bar: {
     open: 'Wanderung öffnen: {{title}}, {{detail}}',
-    walkingTo: 'Unterwegs nach {{place}}',
+    walkingTo: 'Nach {{place}}',
   },
 };

@@ -114,6 +114,7 @@ export const walk = {
     stageGuide: 'Stage guide and forecast',
     pauseWalk: 'Pause walk',
     pauseWalkDetail: 'For a longer break, until your next stage',
+    here: 'here',
   },
   notice: {
     noSignal: 'No usable GPS signal for two minutes. Recording continues by itself under open sky.',

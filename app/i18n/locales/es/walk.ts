@@ -117,6 +117,7 @@ export const walk: typeof en.walk = {
     stageGuide: 'Guía de la etapa y tiempo',
     pauseWalk: 'Pausar el camino',
     pauseWalkDetail: 'Para un descanso largo, hasta tu próxima etapa',
+    here: 'aquí',
   },
   notice: {
     noSignal:
@@ -200,6 +201,6 @@ export const walk: typeof en.walk = {
   },
   bar: {
     open: 'Abrir camino: {{title}}, {{detail}}',
-    walkingTo: 'Caminando a {{place}}',
+    walkingTo: 'Hacia {{place}}',
   },
 };

@@ -119,6 +119,7 @@ export const walk: typeof en.walk = {
     stageGuide: 'Guida della tappa e meteo',
     pauseWalk: 'Metti in pausa il cammino',
     pauseWalkDetail: 'Per una sosta lunga, fino alla prossima tappa',
+    here: 'qui',
   },
   notice: {
     noSignal:
@@ -202,6 +203,6 @@ export const walk: typeof en.walk = {
   },
   bar: {
     open: 'Apri il cammino: {{title}}, {{detail}}',
-    walkingTo: 'In cammino verso {{place}}',
+    walkingTo: 'Verso {{place}}',
   },
 };

@@ -125,14 +125,19 @@ function updatePosition(stage: OpenStage, route: Route, fix: LocationFix): OpenS
   const position = { coordinates, kmAlong, offsetM, recordedAt: Math.round(fix.timestamp) };
   const maxOffsetM = stage.isOffRoute ? ON_ROUTE_OFFSET_M : OFF_ROUTE_OFFSET_M;
   const isOffRoute = route.lineAccuracy === 'surveyed' && offsetM > maxOffsetM;
-  if (!isNearRoute(position)) return { ...stage, position, isOffRoute };
+  return {
+    ...stage,
+    position,
+    isOffRoute,
+    kmAlong: isNearRoute(position) ? kmAlong : stage.kmAlong,
+  };
+}
 
-  const nextStage = { ...stage, position, isOffRoute, kmAlong };
-  const hasMovedStart =
-    stage.distanceKm === 0 && Math.abs(kmAlong - stage.startKm) > MAX_START_DEVIATION_KM;
-  if (!hasMovedStart) return nextStage;
-  const startName = findNearestVillage(route, coordinates)?.name ?? stage.startName;
-  return { ...nextStage, startKm: kmAlong, startName };
+function correctStart(stage: OpenStage, route: Route, firstFix: LocationFix): OpenStage {
+  const { kmAlong } = updatePosition(stage, route, firstFix);
+  if (Math.abs(kmAlong - stage.startKm) <= MAX_START_DEVIATION_KM) return stage;
+  const village = findNearestVillage(route, [firstFix.lon, firstFix.lat]);
+  return { ...stage, startKm: kmAlong, startName: village?.name ?? stage.startName };
 }
 
 /** Returns `stage` itself if none of `fixes` is usable. */
@@ -144,8 +149,12 @@ export function addStageFixes(
   const { state: tracker, points } = addFixes(stage.tracker, fixes);
   if (tracker === stage.tracker) return stage;
   const { distanceKm, lastUsableFix } = summarizeTracker(tracker);
-  const locatedStage = route && lastUsableFix ? updatePosition(stage, route, lastUsableFix) : stage;
-  return appendPoints({ ...locatedStage, tracker, distanceKm }, points);
+  const nextStage = appendPoints({ ...stage, tracker, distanceKm }, points);
+  if (!route || !lastUsableFix) return nextStage;
+  const startedStage = stage.position
+    ? nextStage
+    : correctStart(nextStage, route, points[0] ?? lastUsableFix);
+  return updatePosition(startedStage, route, lastUsableFix);
 }
 
 export function pauseStage(stage: OpenStage, pausedAt: number): OpenStage {

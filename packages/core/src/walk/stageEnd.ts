@@ -7,6 +7,7 @@ import type { Walk } from './walk';
 import { listWalkEndpoints, type WalkEndpoint } from './walkEndpoints';
 
 const NEARBY_STOP_KM = 3;
+const TOWN_RADIUS_KM = 1;
 const MAX_VILLAGE_COUNT = 2;
 const DESTINATION_TOLERANCE_KM = 0.5;
 /** Keeps the tolerance of a very short walk from covering its start. */
@@ -41,10 +42,16 @@ export function listOvernightStops(
   return uniqBy([...villages, ...hostels], (stop) => stop.name);
 }
 
-/** Returns the village of `overnightPlace`, or else the nearest of `stops`, or the text itself. */
+/** Returns the town of `overnightPlace`, or else the nearest of `stops`, or the text itself. */
 export function selectEndName(stops: readonly OvernightStop[], overnightPlace: string): string {
-  const listedStop = stops.find((stop) => stop.name === overnightPlace);
-  return listedStop?.villageName ?? stops[0]?.villageName ?? overnightPlace;
+  const stop = stops.find(({ name }) => name === overnightPlace) ?? stops[0];
+  if (!stop) return overnightPlace;
+  if (stop.kind === 'village') return stop.name;
+  // A hostel on the edge of a town is often listed under the name of a hamlet.
+  const town = stops.find(
+    ({ kind, kmAlong }) => kind === 'village' && Math.abs(kmAlong - stop.kmAlong) <= TOWN_RADIUS_KM,
+  );
+  return town?.name ?? stop.villageName ?? overnightPlace;
 }
 
 /** Returns the ending of a stage that ends because its walk is finished. */

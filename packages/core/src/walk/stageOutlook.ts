@@ -17,7 +17,7 @@ const ESTIMATE_PACES_MS = {
 };
 const HOSTEL_RANGE_BEHIND_KM = 1.5;
 const HOSTEL_RANGE_AHEAD_KM = 30;
-const MIN_HOSTEL_COUNT = 5;
+const MIN_HOSTEL_COUNT = 3;
 
 /** Returns the next stage end of the guide, or the end of the walk if that comes first. */
 export function findDayDestination(

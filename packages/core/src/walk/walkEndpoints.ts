@@ -21,7 +21,7 @@ const MIN_COMPOSTELA_KM = 100;
 const SAME_TOWN_KM = 0.5;
 
 const POPULAR_START_NAMES: Partial<Record<string, string[]>> = {
-  frances: ['Sarria', 'O Cebreiro', 'León', 'Burgos', 'Pamplona'],
+  frances: ['Sarria', 'O Cebreiro', 'León', 'Burgos'],
   portugues: ['Tui', 'Ponte de Lima'],
   norte: ['Vilalba', 'Ribadeo', 'Gijón', 'Santander', 'Bilbao'],
   primitivo: ['Lugo'],

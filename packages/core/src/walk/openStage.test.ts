@@ -1,0 +1,72 @@
+import {
+  createStopLeg,
+  createWalkLeg,
+  FIRST_FIX_TIMESTAMP,
+  generateFixes,
+  type Leg,
+} from '../../../../test/utils/generateFixes';
+import { getFrancesRoute } from '../../../../test/utils/francesRoute';
+import { HOUR_MS, MINUTE_MS } from '../common';
+import type { Coordinates } from '../geometry';
+import { addStageFixes, closeStage, createOpenStage, hasLostSignal, pauseStage } from './openStage';
+
+const PORTOMARIN: Coordinates = [-7.6157, 42.8075];
+const MADRID: Coordinates = [-3.7, 40.42];
+const route = getFrancesRoute();
+const stage = createOpenStage(
+  { id: 'stage', walkId: 'walk' },
+  { name: 'Sarria', kmAlong: 652 },
+  FIRST_FIX_TIMESTAMP,
+);
+
+function recordLeg(leg: Leg, options: Parameters<typeof generateFixes>[1] = {}) {
+  return addStageFixes(stage, route, generateFixes([leg], options));
+}
+
+describe('hasLostSignal', () => {
+  const now = FIRST_FIX_TIMESTAMP + 2 * MINUTE_MS;
+
+  it('is true from two minutes without a fix', () => {
+    expect([hasLostSignal(stage, now - 1), hasLostSignal(stage, now)]).toEqual([false, true]);
+  });
+
+  it('is true when every fix is too inaccurate', () => {
+    expect(hasLostSignal(recordLeg(createStopLeg(2 * MINUTE_MS), { accuracyM: 80 }), now)).toBe(
+      true,
+    );
+  });
+
+  it('is false while the walker stands still', () => {
+    expect(hasLostSignal(recordLeg(createStopLeg(HOUR_MS)), FIRST_FIX_TIMESTAMP + HOUR_MS)).toBe(
+      false,
+    );
+  });
+
+  it('is false during a pause', () => {
+    expect(hasLostSignal(pauseStage(stage, FIRST_FIX_TIMESTAMP), now)).toBe(false);
+  });
+});
+
+describe('addStageFixes', () => {
+  it('moves the start to the town that the walker rode to', () => {
+    expect(recordLeg(createStopLeg(MINUTE_MS), { start: PORTOMARIN }).startName).toBe('Portomarín');
+  });
+
+  it('keeps the start when the first batch is a long walk', () => {
+    expect(recordLeg(createWalkLeg(4000)).startName).toBe('Sarria');
+  });
+
+  it('makes no progress along the route far away from it', () => {
+    expect(recordLeg(createWalkLeg(1000), { start: MADRID }).kmAlong).toBe(652);
+  });
+});
+
+describe('closeStage', () => {
+  it('leaves out the hours after the last fix', () => {
+    const closedStage = closeStage(
+      recordLeg(createStopLeg(HOUR_MS)),
+      FIRST_FIX_TIMESTAMP + 9 * HOUR_MS,
+    );
+    expect(closedStage.closedDurationMs).toBe(HOUR_MS);
+  });
+});
