@@ -1,6 +1,6 @@
 import { DARK_COLORS } from '@vieira/core';
 import { StatusBar } from 'expo-status-bar';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
 import { MissingContentScreen } from '../components/Common';
@@ -17,7 +17,15 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   const closeViewer = () => navigation.goBack();
   const photo = photos[index];
-  if (!photo) return <MissingContentScreen />;
+  const [isInitialPhotoMissing] = useState(!photo);
+  const isLastPhotoDeleted = !photo && !isInitialPhotoMissing;
+
+  useEffect(() => {
+    if (isLastPhotoDeleted) navigation.goBack();
+  }, [isLastPhotoDeleted, navigation]);
+
+  if (isInitialPhotoMissing) return <MissingContentScreen />;
+  if (!photo) return <View style={styles.screen} />;
 
   return (
     <View style={styles.screen}>
@@ -46,9 +54,6 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
         photoIds={[photo.id]}
         isOpen={isDeleteSheetOpen}
         onClose={() => setIsDeleteSheetOpen(false)}
-        onDeleted={() => {
-          if (photos.length === 1) closeViewer();
-        }}
       />
     </View>
   );

@@ -31,6 +31,15 @@ test('grid and viewer', async ({ admin, openApp }) => {
 
   await findPhotoThumbnails(page).nth(2).click();
   await captureScreen(page, 'photos-viewer');
+  await page.mouse.move(340, 420);
+  await page.mouse.down();
+  await page.mouse.move(30, 420, { steps: 8 });
+  await page.mouse.up();
+  await expect(findText(page, '4 of 15')).toBeVisible();
+  await pressButton(page, 'Next photo');
+  await pressButton(page, 'Next photo');
+  await expect(findText(page, '6 of 15')).toBeVisible();
+  await captureScreen(page, 'photos-viewer-portrait');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Select');

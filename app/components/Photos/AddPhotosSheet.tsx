@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAddPhotos } from '../../hooks/photos/useAddPhotos';
 import { useToast } from '../../hooks/useToast';
@@ -24,14 +25,19 @@ export function AddPhotosSheet({ isOpen, onClose, onAdded, ...target }: AddPhoto
   const { progress, failure, failedCount, clearFailure, openPicker, retryUnsavedPhotos } =
     useAddPhotos(target, handleFinished);
 
-  // The import continues when the sheet is closed, so its outcome is also shown as a toast.
+  // An import continues after the sheet is closed, and `handleFinished` needs the state at its end.
+  const isOpenRef = useRef(isOpen);
+  useEffect(() => {
+    isOpenRef.current = isOpen;
+  }, [isOpen]);
+
   function handleFinished(photoIds: string[], notAddedCount: number): void {
     if (photoIds.length > 0) onAdded?.(photoIds);
-    if (notAddedCount > 0) {
-      showToast(t('notAdded', { count: notAddedCount }), 'danger');
-    } else {
+    if (notAddedCount === 0) {
       showToast(t('added', { count: photoIds.length }));
-      onClose();
+      if (isOpenRef.current) onClose();
+    } else if (!isOpenRef.current) {
+      showToast(t('notAdded', { count: notAddedCount }), 'danger');
     }
   }
 

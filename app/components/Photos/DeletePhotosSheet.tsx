@@ -6,7 +6,7 @@ import { ConfirmSheet, type SheetControl } from '../Common';
 
 interface DeletePhotosSheetProps extends SheetControl {
   photoIds: readonly string[];
-  onDeleted: () => void;
+  onDeleted?: () => void;
 }
 
 export function DeletePhotosSheet({ photoIds, onDeleted, ...control }: DeletePhotosSheetProps) {
@@ -20,7 +20,7 @@ export function DeletePhotosSheet({ photoIds, onDeleted, ...control }: DeletePho
   async function deletePhotos(): Promise<void> {
     await session?.records.photos.deleteRecords(photoIds);
     showToast(t('deletion.done', { count }));
-    onDeleted();
+    onDeleted?.();
   }
 
   return (

@@ -6,12 +6,13 @@ import { createStylesHook } from '../../hooks/useTheme';
 import { Icon } from '../Common';
 
 /** Fills its parent with a local file. Decorative: the parent carries the label. */
-export function LocalImage({ uri }: { uri: string }) {
+export function LocalImage({ uri, blurRadius }: { uri: string; blurRadius?: number }) {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Image
         source={{ uri }}
         recyclingKey={uri}
+        blurRadius={blurRadius}
         // The disk cache would keep a copy of a deleted photo.
         cachePolicy="memory"
         accessibilityLabel=""

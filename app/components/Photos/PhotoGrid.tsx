@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePhotoSelection } from '../../hooks/photos/usePhotoSelection';
 import { useIsRestoring, useWalkRecords } from '../../hooks/useRecords';
-import { Button, EmptyState, Screen } from '../Common';
+import { Button, EmptyState, Screen, ScreenScroll } from '../Common';
 import { AddPhotosSheet } from './AddPhotosSheet';
 import { DeletePhotosSheet } from './DeletePhotosSheet';
 import { PhotoList, PhotoListSkeleton } from './PhotoList';
@@ -54,13 +54,15 @@ export function PhotoGrid({ walkId }: { walkId: string }) {
       {hasPhotos && <PhotoList walkId={walkId} photos={photos} selection={selection} />}
       {!hasPhotos && isRestoring && <PhotoListSkeleton />}
       {!hasPhotos && !isRestoring && (
-        <EmptyState
-          icon="images"
-          accentIcons={['camera', 'sunny']}
-          title={t('empty.title')}
-          message={t('empty.message')}
-          action={addAction}
-        />
+        <ScreenScroll>
+          <EmptyState
+            icon="images"
+            accentIcons={['camera', 'sunny']}
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={addAction}
+          />
+        </ScreenScroll>
       )}
       <AddPhotosSheet walkId={walkId} isOpen={openSheet === 'add'} onClose={closeSheet} />
       <DeletePhotosSheet

@@ -3,12 +3,22 @@ import { useCallback, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { SPACING } from '../../constants/theme';
+import { useMediaUri } from '../../hooks/photos/useMediaUri';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { FullImage } from './MediaImage';
+import { FullImage, LocalImage } from './MediaImage';
 
 /** The current photo and one on each side. */
 const MOUNTED_PHOTO_COUNT = 3;
 const MAX_ZOOM_SCALE = 4;
+
+function BlurredBackdrop({ photo }: { photo: Photo }) {
+  const { uri } = useMediaUri(photo, 'thumbnail');
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+      {uri ? <LocalImage uri={uri} blurRadius={40} /> : null}
+    </View>
+  );
+}
 
 interface PhotoPagerProps {
   ref: Ref<GalleryRefType>;
@@ -29,6 +39,7 @@ export function PhotoPager({
   onSwipeDown,
 }: PhotoPagerProps) {
   const { width, height, onLayout } = useLayoutSize();
+  const currentPhoto = photos[index];
   const renderPhoto = useCallback(
     (photo: Photo) => (
       <View style={fitContainer(photo.width / photo.height, { width, height })}>
@@ -40,6 +51,7 @@ export function PhotoPager({
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={onLayout}>
+      {currentPhoto && <BlurredBackdrop photo={currentPhoto} />}
       {width > 0 && (
         <Gallery
           // The gallery keeps its own index, which an insertion or deletion invalidates.
@@ -63,3 +75,7 @@ export function PhotoPager({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  backdrop: { opacity: 0.3 },
+});

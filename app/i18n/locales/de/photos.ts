@@ -20,7 +20,7 @@ export const photos: typeof en.photos = {
   notAdded_other: '{{count}} Fotos wurden nicht hinzugefügt',
   failure: {
     cameraDenied: {
-      title: 'Vieira darf die Kamera nicht nutzen',
+      title: 'Der Kamerazugriff ist aus',
       message: 'Erlaube es in den Einstellungen oder wähle ein Foto aus der Galerie.',
     },
     cameraUnavailable: {

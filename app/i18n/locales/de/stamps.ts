@@ -18,7 +18,7 @@ export const stamps: typeof en.stamps = {
   },
   editor: {
     newTitle: 'Neuer Stempel',
-    editTitle: 'Dein Stempel',
+    editTitle: 'Stempel',
     photograph: 'Stempel fotografieren',
     preview: 'Foto des Stempels',
     camera: 'Kamera',

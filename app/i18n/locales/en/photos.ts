@@ -18,7 +18,7 @@ export const photos = {
   notAdded_other: '{{count}} photos could not be added',
   failure: {
     cameraDenied: {
-      title: 'Vieira may not use the camera',
+      title: 'Camera access is off',
       message: 'Allow it in your phone’s settings, or choose a photo from your library.',
     },
     cameraUnavailable: {

@@ -16,7 +16,7 @@ export const stamps = {
   },
   editor: {
     newTitle: 'New stamp',
-    editTitle: 'Your stamp',
+    editTitle: 'Stamp',
     photograph: 'Photograph the stamp',
     preview: 'Photo of the stamp',
     camera: 'Camera',

@@ -20,7 +20,7 @@ export const photos: typeof en.photos = {
   notAdded_other: 'No se pudieron añadir {{count}} fotos',
   failure: {
     cameraDenied: {
-      title: 'Vieira no puede usar la cámara',
+      title: 'El acceso a la cámara está desactivado',
       message: 'Permítelo en los ajustes del teléfono o elige una foto de la galería.',
     },
     cameraUnavailable: {

@@ -18,7 +18,7 @@ export const stamps: typeof en.stamps = {
   },
   editor: {
     newTitle: 'Nuevo sello',
-    editTitle: 'Tu sello',
+    editTitle: 'Sello',
     photograph: 'Fotografía el sello',
     preview: 'Foto del sello',
     camera: 'Cámara',

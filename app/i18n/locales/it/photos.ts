@@ -20,7 +20,7 @@ export const photos: typeof en.photos = {
   notAdded_other: '{{count}} foto non sono state aggiunte',
   failure: {
     cameraDenied: {
-      title: 'Vieira non può usare la fotocamera',
+      title: 'L’accesso alla fotocamera è disattivato',
       message: 'Consentilo nelle impostazioni del telefono o scegli una foto dalla galleria.',
     },
     cameraUnavailable: {

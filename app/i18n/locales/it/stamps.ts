@@ -18,7 +18,7 @@ export const stamps: typeof en.stamps = {
   },
   editor: {
     newTitle: 'Nuovo timbro',
-    editTitle: 'Il tuo timbro',
+    editTitle: 'Timbro',
     photograph: 'Fotografa il timbro',
     preview: 'Foto del timbro',
     camera: 'Fotocamera',
