@@ -52,7 +52,7 @@ async function buildPins(): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const [name, { icon, color }] of Object.entries(PIN_STYLES)) {
     await sharp(drawTeardrop(color), { density: DENSITY_DPI })
-      .composite(icon ? [await renderGlyph(icon)] : [])
+      .composite([await renderGlyph(icon)])
       .png({ compressionLevel: 9 })
       .toFile(path.join(OUTPUT_DIRECTORY, `${name}.png`));
   }

@@ -30,9 +30,9 @@ export function MapScreen() {
   const { device } = useServices();
   const { coordinates: position, requestPosition, accessSheet } = useDevicePosition();
   const { route, walk, selectRoute } = useMapRoute();
-  const { lines, markers, defaultCamera } = useRouteLayers(route, walk);
+  const { lines, markers, defaultView } = useRouteLayers(route, walk);
   const items = useMapItems(route);
-  const selection = useMapSelection(items, defaultCamera);
+  const selection = useMapSelection(items, defaultView);
   const { item, draftPin, focusedPin } = selection;
   const isSheetOpen = focusedPin !== null;
   const { insets, onMapLayout, onTopBarLayout, onSheetLayout } = useMapInsets(isSheetOpen);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme';
-import { Column, IconButton, Pill, Row } from '../Common';
+import { RADIUS, SHADOWS, SPACING } from '../../constants/theme';
+import { Button, Column, IconButton, Pill, Row } from '../Common';
 
 /** Mapbox's logo and attribution occupy this height in the bottom corners. */
 const ATTRIBUTION_HEIGHT = 36;
@@ -23,14 +23,21 @@ export function MapActions({
 }: MapActionsProps) {
   const { t } = useTranslation('map');
   return (
-    <Row align="flex-end" style={styles.container}>
-      <Row fill style={styles.hint}>
+    <Column gap="sm" style={styles.container}>
+      <Row style={styles.hint}>
         {isLocating && <Pill tone="surface" icon="locate" label={t('locating')} />}
         {hasLongPressHint && !isLocating && (
           <Pill tone="surface" icon="finger-print" label={t('longPressHint')} />
         )}
       </Row>
-      <Column>
+      <Row style={styles.buttons}>
+        <Button
+          isCompact
+          icon="add"
+          label={t('form.addHere')}
+          onPress={onAddPlace}
+          style={styles.addButton}
+        />
         <IconButton
           tone="surface"
           icon="scan-outline"
@@ -43,9 +50,8 @@ export function MapActions({
           label={t('showPosition')}
           onPress={onShowPosition}
         />
-        <IconButton tone="solid" icon="add" label={t('form.addHere')} onPress={onAddPlace} />
-      </Column>
-    </Row>
+      </Row>
+    </Column>
   );
 }
 
@@ -58,4 +64,12 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   hint: { pointerEvents: 'none' },
+  buttons: { pointerEvents: 'box-none' },
+  addButton: {
+    flexShrink: 1,
+    marginRight: 'auto',
+    paddingRight: SPACING.lg,
+    borderRadius: RADIUS.round,
+    boxShadow: SHADOWS.floating,
+  },
 });

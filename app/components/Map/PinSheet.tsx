@@ -37,20 +37,18 @@ function AmenitySheet({ amenity, route, ...sheetProps }: RouteSheetProps & { ame
   const { type, name, lon, lat, kmAlong } = amenity;
   const locationText = useLocationText(route, [lon, lat]);
   const stage = findStageAtKm(route, kmAlong);
-  const stageText = stage
-    ? t('pin.stage', {
-        order: stage.order,
-        endName: stage.endName,
-        distance: formatKm(stage.endKm - kmAlong),
-      })
-    : undefined;
   return (
-    <Sheet
-      {...sheetProps}
-      title={name ?? t(`pin.${type}`)}
-      subtitle={name === null ? undefined : t(`pin.${type}`)}
-    >
-      <ListRow {...PLACE_TYPE_STYLES[type]} title={locationText} subtitle={stageText} />
+    <Sheet {...sheetProps} title={name ?? t(`pin.${type}`)} subtitle={locationText}>
+      {stage && (
+        <ListRow
+          {...PLACE_TYPE_STYLES[type]}
+          title={t('pin.distanceBefore', {
+            distance: formatKm(stage.endKm - kmAlong),
+            name: stage.endName,
+          })}
+          subtitle={t('stage', { order: stage.order })}
+        />
+      )}
       <AppText variant="caption" color="textMuted">
         {t(`pin.${type}Advice`)}
       </AppText>
@@ -89,7 +87,11 @@ export function PinSheet({ item, route, ...sheetProps }: RouteSheetProps & { ite
       return <PhotoSheet {...sheetProps} photo={item.photo} />;
     case 'posts':
       return (
-        <PostSheet postId={sheetProps.isOpen ? item.pin.id : null} onClose={sheetProps.onClose} />
+        <PostSheet
+          postId={sheetProps.isOpen ? item.pin.id : null}
+          onClose={sheetProps.onClose}
+          onLayout={sheetProps.onLayout}
+        />
       );
   }
 }

@@ -91,5 +91,5 @@ export function createAmenityPin({ type, lon, lat }: Amenity, index: number): Ma
 }
 
 export function createPlacePin({ id, type, lon, lat }: Place): MapPin {
-  return { id, kind: type, coordinates: [lon, lat] };
+  return { id, kind: type, coordinates: [lon, lat], isOwnPlace: true };
 }

@@ -17,7 +17,7 @@ export function RangeEndSheet({
   onChange,
   ...sheetProps
 }: RangeEndSheetProps) {
-  const { t } = useTranslation('offlineMaps');
+  const { t } = useTranslation(['offlineMaps', 'map']);
   const isStart = rangeEnd === 'from';
   const stages = isStart ? route.stages : route.stages.slice(range.firstStageOrder - 1);
   const selectedOrder = isStart ? range.firstStageOrder : range.lastStageOrder;
@@ -36,7 +36,7 @@ export function RangeEndSheet({
           <ListRow
             key={id}
             title={isStart ? startName : endName}
-            subtitle={t('sheet.stage', { order })}
+            subtitle={t('map:stage', { order })}
             isSelected={order === selectedOrder}
             onPress={() => selectStage(order)}
           />

@@ -41,7 +41,7 @@ export function PlaceRow({ place }: { place: Place }) {
         onPress={() => setIsSheetOpen(true)}
       />
       <PlaceSheet place={place} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
-        <Button icon="map-outline" label={t('showOnMap')} onPress={showOnMap} />
+        <Button variant="tonal" icon="map-outline" label={t('showOnMap')} onPress={showOnMap} />
       </PlaceSheet>
     </>
   );

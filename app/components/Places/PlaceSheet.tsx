@@ -54,7 +54,7 @@ export function PlaceSheet({ place, fallbackRoute, children, ...sheetProps }: Pl
         <Row>
           <Button
             grow
-            variant="tonal"
+
             icon="create-outline"
             label={t('common:edit')}
             onPress={startEditing}

@@ -4,6 +4,7 @@ import type { MapItem } from '../../components/Map/mapItems';
 import type { PlaceDraft } from '../../controllers/map/places';
 import type { MapCamera, MapPin } from '../../services/map/MapView';
 import { useServices } from '../useRuntime';
+import type { DefaultView } from './useRouteLayers';
 
 export type DraftPin = PlaceDraft & { kind: Place['type'] };
 
@@ -21,7 +22,7 @@ export interface MapSelection {
   closeSheet: () => void;
 }
 
-export function useMapSelection(items: readonly MapItem[], defaultCamera: MapCamera): MapSelection {
+export function useMapSelection(items: readonly MapItem[], defaultView: DefaultView): MapSelection {
   const { createId } = useServices();
   const [pinId, setPinId] = useState<string | null>(null);
   const [draftPin, setDraftPin] = useState<DraftPin | null>(null);
@@ -29,12 +30,12 @@ export function useMapSelection(items: readonly MapItem[], defaultCamera: MapCam
   const item = useMemo(() => items.find(({ pin }) => pin.id === pinId) ?? null, [items, pinId]);
   const focusedPin = isSheetOpen ? (draftPin ?? item?.pin ?? null) : null;
 
-  const [camera, moveCamera] = useState(defaultCamera);
-  const [previousDefaultCamera, setPreviousDefaultCamera] = useState(defaultCamera);
-  if (defaultCamera !== previousDefaultCamera) {
-    setPreviousDefaultCamera(defaultCamera);
+  const [camera, moveCamera] = useState(defaultView.camera);
+  const [viewKey, setViewKey] = useState(defaultView.key);
+  if (viewKey !== defaultView.key) {
+    setViewKey(defaultView.key);
     // Signing in can restore a walk elsewhere, which must not move the map away from a draft.
-    if (!focusedPin) moveCamera(defaultCamera);
+    if (!focusedPin) moveCamera(defaultView.camera);
   }
 
   function selectPin(nextPinId: string, zoom?: number): void {

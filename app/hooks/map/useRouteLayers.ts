@@ -1,4 +1,4 @@
-import { findStageAtKm, type Route, type Walk } from '@vieira/core';
+import { findStageAtKm, SHARED_KM_STEP, type Route, type Walk } from '@vieira/core';
 import { round } from 'es-toolkit';
 import { useMemo } from 'react';
 import {
@@ -8,7 +8,14 @@ import {
   getRouteSection,
   getSectionCamera,
 } from '../../components/Map/routeLayers';
+import type { MapCamera } from '../../services/map/MapView';
 import { useSessionStore } from '../useSession';
+
+export interface DefaultView {
+  /** The map returns to `camera` only when this changes, never because the walker moves. */
+  key: string;
+  camera: MapCamera;
+}
 
 /** Rounded to 100 m, so that the line is not rebuilt for every GPS fix. */
 function useWalkedKm(walk: Walk | null): number | null {
@@ -20,11 +27,12 @@ function useWalkedKm(walk: Walk | null): number | null {
   return walk && (trackedKm ?? walk.progress?.kmAlong ?? walk.startKm);
 }
 
-/** `defaultCamera` frames the current stage of `walk`, or the whole route without a walk. */
+/** `defaultView` frames the current stage of `walk`, or the whole route without a walk. */
 export function useRouteLayers(route: Route, walk: Walk | null) {
   const kmAlong = useWalkedKm(walk);
   const startKm = walk?.startKm ?? 0;
-  const stage = kmAlong === null ? null : findStageAtKm(route, kmAlong);
+  // A rounded position can fall just short of the end of a finished stage.
+  const stage = kmAlong === null ? null : findStageAtKm(route, kmAlong + SHARED_KM_STEP);
 
   const lines = useMemo(() => {
     if (kmAlong === null) return buildSectionLines(route, getRouteSection(route));
@@ -34,10 +42,12 @@ export function useRouteLayers(route: Route, walk: Walk | null) {
     ];
   }, [route, startKm, kmAlong]);
   const markers = useMemo(() => buildStageMarkers(route, route.stages), [route]);
-  const defaultCamera = useMemo(
+  const camera = useMemo(
     () => getSectionCamera(route, stage ?? getRouteSection(route)),
     [route, stage],
   );
 
-  return { lines, markers, defaultCamera };
+  const key = [route.id, walk?.id, walk?.openStage?.id].join('/');
+
+  return { lines, markers, defaultView: { key, camera } satisfies DefaultView };
 }

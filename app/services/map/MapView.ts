@@ -15,6 +15,8 @@ export interface MapPin {
   id: string;
   kind: MapPinKind;
   coordinates: Coordinates;
+  /** A cluster that contains one of the user's places takes its look. */
+  isOwnPlace?: boolean;
   isHighlighted?: boolean;
 }
 

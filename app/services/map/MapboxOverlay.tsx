@@ -4,6 +4,7 @@ import { memo, type Ref } from 'react';
 
 import {
   CLUSTER_MAX_ZOOM,
+  CLUSTER_PROPERTIES,
   CLUSTER_RADIUS,
   OVERLAY_LAYERS,
   type MapTheme,
@@ -52,6 +53,7 @@ export const MapboxOverlay = memo(function MapboxOverlay({
       cluster={sourceId === 'pins'}
       clusterRadius={CLUSTER_RADIUS}
       clusterMaxZoomLevel={CLUSTER_MAX_ZOOM}
+      clusterProperties={CLUSTER_PROPERTIES}
       onPress={onPress}
     >
       {OVERLAY_LAYERS[theme][sourceId].map(renderLayer)}

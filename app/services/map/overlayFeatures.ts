@@ -4,6 +4,7 @@ import type { Feature, FeatureCollection, GeoJsonProperties } from 'geojson';
 import * as z from 'zod';
 
 import type { MapLine, MapMarker, MapPin } from './MapView';
+import { RANKED_PIN_KINDS } from './pinStyles';
 
 export function createCollection(features: Feature[]): FeatureCollection {
   return { type: 'FeatureCollection', features };
@@ -26,9 +27,16 @@ export function buildLineFeatures(lines: readonly MapLine[] = []): FeatureCollec
   );
 }
 
+/** Own places rank first. The rank modulo the number of kinds is the index of the pin's kind. */
+function getClusterRank({ kind, isOwnPlace }: MapPin): number {
+  return RANKED_PIN_KINDS.indexOf(kind) + (isOwnPlace ? 0 : RANKED_PIN_KINDS.length);
+}
+
 export function buildPinFeatures(pins: readonly MapPin[] = []): FeatureCollection {
   return createCollection(
-    pins.map(({ id, kind, coordinates }) => createPoint(coordinates, { pinId: id, kind })),
+    pins.map((pin) =>
+      createPoint(pin.coordinates, { pinId: pin.id, kind: pin.kind, rank: getClusterRank(pin) }),
+    ),
   );
 }
 

@@ -1,7 +1,7 @@
 import type { CircleLayerStyle, LineLayerStyle, SymbolLayerStyle } from '@rnmapbox/maps';
 import { DARK_COLORS, LIGHT_COLORS, MAP_COLORS, type ColorTokens } from '@vieira/core';
 
-import { PIN_SIZE } from './pinStyles';
+import { RANKED_PIN_KINDS } from './pinStyles';
 
 type Expression = Exclude<LineLayerStyle['lineWidth'], number | undefined>;
 
@@ -33,11 +33,16 @@ export type OverlaySourceId = (typeof OVERLAY_SOURCE_IDS)[number];
 export const CLUSTER_RADIUS = 40;
 export const CLUSTER_MAX_ZOOM = 16;
 
+const RANK: Expression = ['get', 'rank'];
+/** Gives a cluster the lowest `rank` of its pins. */
+export const CLUSTER_PROPERTIES = { rank: [['min', ['accumulated'], RANK], RANK] };
+
 /** The Outdoors style uses this font stack, so offline packs hold its glyphs. */
 const FONT_STACK = ['DIN Pro Bold', 'Arial Unicode MS Bold'];
 const TEXT_SIZE = 12;
 /** Below this level only the first, last and highlighted markers are labelled. */
 export const ALL_LABELS_MIN_ZOOM = 6;
+const FULL_RING_MIN_ZOOM = 8;
 
 const LABEL: Expression = ['get', 'label'];
 const IS_WALKED: Expression = ['get', 'isWalked'];
@@ -69,28 +74,46 @@ const LINE_LAYERS: OverlayLayer[] = [
   },
 ];
 
+const KIND_STOPS = RANKED_PIN_KINDS.flatMap((kind, index) => [index, kind]);
+
 const PIN_LAYOUT: SymbolLayerStyle = {
-  iconImage: ['get', 'kind'],
+  iconImage: ['step', ['%', RANK, RANKED_PIN_KINDS.length], 'other', ...KIND_STOPS],
   iconAnchor: 'bottom',
   iconAllowOverlap: true,
 };
 
+const PIN_COUNT: Expression = ['get', 'point_count'];
+/** `x` and `y` are in points from the tip of the pin. */
+const BADGE = { x: 13, y: -36, textSize: 10 };
+
 const PIN_LAYERS: OverlayLayer[] = [
-  { id: 'overlay-pin', type: 'symbol', filter: ['!', IS_CLUSTER], layout: PIN_LAYOUT },
+  { id: 'overlay-pin', type: 'symbol', layout: PIN_LAYOUT },
   {
-    id: 'overlay-cluster',
+    id: 'overlay-cluster-badge',
+    type: 'circle',
+    filter: IS_CLUSTER,
+    paint: {
+      circleRadius: ['step', PIN_COUNT, 7.5, 10, 8.5, 100, 11],
+      circleColor: MAP_COLORS.casing,
+      circleStrokeWidth: 1,
+      circleStrokeColor: LIGHT_COLORS.text,
+      circleStrokeOpacity: 0.2,
+      circleTranslate: [BADGE.x, BADGE.y],
+      circleTranslateAnchor: 'viewport',
+    },
+  },
+  {
+    id: 'overlay-cluster-count',
     type: 'symbol',
     filter: IS_CLUSTER,
     layout: {
-      ...PIN_LAYOUT,
-      iconImage: 'cluster',
       textField: ['to-string', ['get', 'point_count_abbreviated']],
       textFont: FONT_STACK,
-      textSize: TEXT_SIZE,
-      textOffset: [0, -PIN_SIZE.headOffset / TEXT_SIZE],
+      textSize: BADGE.textSize,
+      textOffset: [BADGE.x / BADGE.textSize, BADGE.y / BADGE.textSize],
       textAllowOverlap: true,
     },
-    paint: { textColor: MAP_COLORS.casing },
+    paint: { textColor: LIGHT_COLORS.text },
   },
 ];
 
@@ -116,9 +139,22 @@ const POSITION_LAYERS: OverlayLayer[] = [
   },
 ];
 
-/** Halves `size` at low zoom, where the rings of 30 stages would otherwise hide the line. */
+/**
+ * At low zoom the rings of 30 stages would hide the line. Labelled rings disappear with their
+ * labels, and the others, such as waypoints, shrink.
+ */
 function scaleRingByZoom(size: number): Expression {
-  return ['interpolate', ['linear'], ['zoom'], 5, ['case', IS_PROMINENT, size, size / 2], 8, size];
+  const overviewSize: Expression = ['case', IS_PROMINENT, size, ['==', LABEL, ''], size / 2, 0];
+  const regionalSize: Expression = ['case', IS_PROMINENT, size, size * 0.7];
+  return [
+    'step',
+    ['zoom'],
+    overviewSize,
+    ALL_LABELS_MIN_ZOOM,
+    regionalSize,
+    FULL_RING_MIN_ZOOM,
+    size,
+  ];
 }
 
 function createMarkerLayers(colors: ColorTokens): OverlayLayer[] {

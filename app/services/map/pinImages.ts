@@ -1,6 +1,5 @@
 import { mapValues } from 'es-toolkit';
 
-import cluster from '../../assets/pins/cluster.png';
 import food from '../../assets/pins/food.png';
 import hostel from '../../assets/pins/hostel.png';
 import other from '../../assets/pins/other.png';
@@ -8,10 +7,11 @@ import photo from '../../assets/pins/photo.png';
 import post from '../../assets/pins/post.png';
 import shelter from '../../assets/pins/shelter.png';
 import water from '../../assets/pins/water.png';
-import { PIN_IMAGE_SCALE, type PinImageName } from './pinStyles';
+import type { MapPinKind } from './MapView';
+import { PIN_IMAGE_SCALE } from './pinStyles';
 
-const PIN_ASSETS = { cluster, food, hostel, other, photo, post, shelter, water } satisfies Record<
-  PinImageName,
+const PIN_ASSETS = { food, hostel, other, photo, post, shelter, water } satisfies Record<
+  MapPinKind,
   unknown
 >;
 

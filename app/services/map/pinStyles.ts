@@ -2,7 +2,16 @@ import { GRADIENTS, LIGHT_COLORS, MAP_COLORS } from '@vieira/core';
 
 import type { MapPinKind } from './MapView';
 
-export type PinImageName = MapPinKind | 'cluster';
+/** A cluster looks like the first of these kinds that it contains. */
+export const RANKED_PIN_KINDS = [
+  'shelter',
+  'other',
+  'post',
+  'photo',
+  'hostel',
+  'water',
+  'food',
+] as const satisfies MapPinKind[];
 
 /** Pixels per point in the files that scripts/buildPins.ts writes. */
 export const PIN_IMAGE_SCALE = 3;
@@ -19,5 +28,4 @@ export const PIN_STYLES = {
   other: { icon: 'star', color: LIGHT_COLORS.textMuted },
   photo: { icon: 'camera', color: MAP_COLORS.walked },
   post: { icon: 'chatbubble', color: MAP_COLORS.post },
-  cluster: { icon: null, color: GRADIENTS.purple[0] },
-} as const satisfies Record<PinImageName, { icon: string | null; color: string }>;
+} as const satisfies Record<MapPinKind, { icon: string; color: string }>;

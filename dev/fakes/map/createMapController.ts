@@ -24,6 +24,7 @@ interface MapControllerOptions {
   style: StyleSpecification;
   images: Basemap['images'];
   isInteractive: boolean;
+  zoom: number;
 }
 
 function applyCameraTarget(map: MapLibreMap, target: CameraTarget, duration: number): void {
@@ -52,10 +53,12 @@ export function createMapController({
   style,
   images,
   isInteractive,
+  zoom,
 }: MapControllerOptions) {
   const map = new MapLibreMap({
     container,
     style,
+    zoom,
     interactive: isInteractive,
     attributionControl: false,
     dragRotate: false,

@@ -3,10 +3,10 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import type { Bounds, Catalog } from '@vieira/core';
 import { memoize } from 'es-toolkit';
 import { prewarm } from 'maplibre-gl';
-import { useEffect, useRef, useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import { createStore, useStore } from 'zustand';
 
+import { useTheme } from '../../../app/hooks/useTheme';
 import type { Connectivity } from '../../../app/services/connectivity/Connectivity';
 import type { MapView, MapViewProps } from '../../../app/services/map/MapView';
 import { createCollection } from '../../../app/services/map/overlayFeatures';
@@ -36,6 +36,12 @@ interface BasemapState {
   readyBounds: Bounds[];
 }
 
+interface ThemedMapProps extends MapViewProps {
+  theme: MapTheme;
+  /** Carries the zoom to the map that replaces this one, for a `camera` without `zoom`. */
+  zoomRef: RefObject<number>;
+}
+
 /** The browser preview's map. Like Mapbox, offline it has a basemap only inside ready packs. */
 export function createMapLibreMapView({
   offlineMaps,
@@ -62,7 +68,7 @@ export function createMapLibreMapView({
     return URL.createObjectURL(new Blob([JSON.stringify(features)]));
   });
 
-  function ThemedMap({ theme, ...props }: MapViewProps & { theme: MapTheme }) {
+  function ThemedMap({ theme, zoomRef, ...props }: ThemedMapProps) {
     const { isInteractive = true } = props;
     const { basemap, isOnline, readyBounds } = useStore(store);
     const containerRef = useRef<HTMLDivElement>(null);
@@ -75,10 +81,14 @@ export function createMapLibreMapView({
         style: createMapStyle(basemap, getSettlementsUrl(basemap), theme),
         images: basemap.images,
         isInteractive,
+        zoom: zoomRef.current,
       });
       newController.map.on('style.load', () => setController(newController));
-      return () => newController.map.remove();
-    }, [basemap, theme, isInteractive]);
+      return () => {
+        zoomRef.current = newController.map.getZoom();
+        newController.map.remove();
+      };
+    }, [basemap, theme, isInteractive, zoomRef]);
 
     useEffect(() => {
       controller?.setFeatures(OFFLINE_MASK_ID, isOnline ? NO_MASK : buildOfflineMask(readyBounds));
@@ -114,9 +124,10 @@ export function createMapLibreMapView({
   }
 
   return function MapLibreMapView(props: MapViewProps) {
-    const theme = useColorScheme() === 'dark' ? 'dark' : 'light';
+    const theme = useTheme().isDark ? 'dark' : 'light';
+    const zoomRef = useRef(0);
     // Both values are fixed when a MapLibre map is created.
     const key = `${theme}-${String(props.isInteractive ?? true)}`;
-    return <ThemedMap key={key} {...props} theme={theme} />;
+    return <ThemedMap key={key} {...props} theme={theme} zoomRef={zoomRef} />;
   };
 }

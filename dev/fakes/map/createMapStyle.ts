@@ -4,6 +4,7 @@ import type { LayerSpecification, SourceSpecification, StyleSpecification } from
 import { createCollection } from '../../../app/services/map/overlayFeatures';
 import {
   CLUSTER_MAX_ZOOM,
+  CLUSTER_PROPERTIES,
   CLUSTER_RADIUS,
   OVERLAY_LAYERS,
   OVERLAY_SOURCE_IDS,
@@ -60,6 +61,7 @@ export function createMapStyle(
       cluster: id === 'pins',
       clusterRadius: CLUSTER_RADIUS,
       clusterMaxZoom: CLUSTER_MAX_ZOOM,
+      clusterProperties: CLUSTER_PROPERTIES,
     };
   }
   const overlayLayers = OVERLAY_SOURCE_IDS.flatMap((id) =>

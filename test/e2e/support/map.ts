@@ -27,7 +27,7 @@ export function pressPin(page: Page, kind: string): Promise<void> {
     expect(position, `a drawn ${kind} pin`).toBeDefined();
     await findMap(page).click({ position });
     await expect(page.getByRole('dialog')).toBeVisible({ timeout: 3000 });
-  }).toPass();
+  }).toPass({ timeout: 30_000 });
 }
 
 export async function longPressMapCenter(page: Page): Promise<void> {

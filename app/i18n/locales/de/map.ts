@@ -6,7 +6,7 @@ export const map: typeof en.map = {
   showRoute: 'Ganze Route zeigen',
   showPosition: 'Meinen Standort zeigen',
   showOnMap: 'Auf der Karte zeigen',
-  longPressHint: 'Lange drücken für einen neuen Ort',
+  longPressHint: 'Oder drücke lange auf die Karte',
   offlineHint:
     'Kein Empfang, und die Karte dieser Route ist nicht geladen. Weg und Markierungen siehst du trotzdem.',
   picker: {
@@ -30,9 +30,9 @@ export const map: typeof en.map = {
     food: 'Essen und Trinken',
     waterAdvice: 'Brunnen können trocken oder abgestellt sein. Nimm genug bis zum nächsten mit.',
     foodAdvice: 'Öffnungszeiten schwanken, besonders sonntags und in der Nebensaison.',
-    stage: 'Etappe {{order}} · {{distance}} vor {{endName}}',
     photo: 'Dein Foto',
     openPhoto: 'Foto öffnen',
+    distanceBefore: '{{distance}} vor {{name}}',
   },
   location: {
     nearVillage: 'Bei {{name}}',
@@ -47,7 +47,7 @@ export const map: typeof en.map = {
   },
   form: {
     addTitle: 'Ort hinzufügen',
-    addHere: 'Ort an meinem Standort hinzufügen',
+    addHere: 'Neuer Ort hier',
     editTitle: 'Ort bearbeiten',
     type: 'Art des Ortes',
     name: 'Name',
@@ -91,4 +91,5 @@ export const map: typeof en.map = {
     offline: 'Kein Empfang. Änderungen bleiben auf dem Handy und werden später hochgeladen.',
   },
   locating: 'Standort wird gesucht …',
+  stage: 'Etappe {{order}}',
 };

@@ -23,7 +23,6 @@ export const offlineMaps: typeof en.offlineMaps = {
     to: 'Bis {{name}}',
     fromTitle: 'Start des Abschnitts',
     toTitle: 'Ende des Abschnitts',
-    stage: 'Etappe {{order}}',
     download: 'Herunterladen',
     downloadLater: 'Später herunterladen',
     offline: 'Kein Empfang. Der Download kann starten, sobald du wieder WLAN hast.',

@@ -4,7 +4,7 @@ export const map = {
   showRoute: 'Show the whole route',
   showPosition: 'Show my position',
   showOnMap: 'Show on map',
-  longPressHint: 'Touch and hold to add a place',
+  longPressHint: 'Or touch and hold the map',
   offlineHint: 'No signal, and this route’s map is not downloaded. The line and pins still work.',
   picker: {
     title: 'Choose a route',
@@ -27,9 +27,9 @@ export const map = {
     food: 'Food and drink',
     waterAdvice: 'Fountains can be dry or turned off. Carry enough to reach the next one.',
     foodAdvice: 'Opening hours vary, especially on Sundays and out of season.',
-    stage: 'Stage {{order}} · {{distance}} before {{endName}}',
     photo: 'Your photo',
     openPhoto: 'Open photo',
+    distanceBefore: '{{distance}} before {{name}}',
   },
   location: {
     nearVillage: 'Near {{name}}',
@@ -44,7 +44,7 @@ export const map = {
   },
   form: {
     addTitle: 'Add a place',
-    addHere: 'Add a place at my position',
+    addHere: 'Add place here',
     editTitle: 'Edit place',
     type: 'Type of place',
     name: 'Name',
@@ -86,4 +86,5 @@ export const map = {
     offline: 'No signal. Changes are saved on your phone and upload later.',
   },
   locating: 'Finding your position…',
+  stage: 'Stage {{order}}',
 };

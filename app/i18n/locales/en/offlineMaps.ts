@@ -21,7 +21,6 @@ export const offlineMaps = {
     to: 'To {{name}}',
     fromTitle: 'Start of the section',
     toTitle: 'End of the section',
-    stage: 'Stage {{order}}',
     download: 'Download',
     downloadLater: 'Download later',
     offline: 'No signal. The download can start when you are back on Wi-Fi.',

@@ -6,7 +6,7 @@ export const map: typeof en.map = {
   showRoute: 'Ver la ruta completa',
   showPosition: 'Ver mi posición',
   showOnMap: 'Ver en el mapa',
-  longPressHint: 'Mantén pulsado para añadir un lugar',
+  longPressHint: 'O mantén pulsado el mapa',
   offlineHint:
     'Sin cobertura y sin el mapa de esta ruta descargado. El trazado y los puntos siguen disponibles.',
   picker: {
@@ -30,9 +30,9 @@ export const map: typeof en.map = {
     food: 'Comida y bebida',
     waterAdvice: 'Las fuentes pueden estar secas o cerradas. Lleva agua hasta la siguiente.',
     foodAdvice: 'Los horarios varían, sobre todo en domingo y fuera de temporada.',
-    stage: 'Etapa {{order}} · {{distance}} antes de {{endName}}',
     photo: 'Tu foto',
     openPhoto: 'Abrir foto',
+    distanceBefore: '{{distance}} antes de {{name}}',
   },
   location: {
     nearVillage: 'Cerca de {{name}}',
@@ -47,7 +47,7 @@ export const map: typeof en.map = {
   },
   form: {
     addTitle: 'Añadir un lugar',
-    addHere: 'Añadir un lugar en mi posición',
+    addHere: 'Añadir lugar aquí',
     editTitle: 'Editar lugar',
     type: 'Tipo de lugar',
     name: 'Nombre',
@@ -90,4 +90,5 @@ export const map: typeof en.map = {
     offline: 'Sin cobertura. Los cambios se guardan en tu móvil y se subirán después.',
   },
   locating: 'Buscando tu posición…',
+  stage: 'Etapa {{order}}',
 };

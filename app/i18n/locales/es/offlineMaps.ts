@@ -23,7 +23,6 @@ export const offlineMaps: typeof en.offlineMaps = {
     to: 'Hasta {{name}}',
     fromTitle: 'Inicio del tramo',
     toTitle: 'Final del tramo',
-    stage: 'Etapa {{order}}',
     download: 'Descargar',
     downloadLater: 'Descargar más tarde',
     offline: 'Sin cobertura. La descarga podrá empezar cuando tengas wifi.',

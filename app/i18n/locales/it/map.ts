@@ -6,7 +6,7 @@ export const map: typeof en.map = {
   showRoute: 'Mostra tutto il percorso',
   showPosition: 'Mostra la mia posizione',
   showOnMap: 'Mostra sulla mappa',
-  longPressHint: 'Tieni premuto per aggiungere un luogo',
+  longPressHint: 'Oppure tieni premuto sulla mappa',
   offlineHint:
     'Non c’è campo e la mappa di questo percorso non è scaricata. Tracciato e punti restano disponibili.',
   picker: {
@@ -30,9 +30,9 @@ export const map: typeof en.map = {
     food: 'Cibo e bevande',
     waterAdvice: 'Le fontane possono essere secche o chiuse. Porta acqua fino alla successiva.',
     foodAdvice: 'Gli orari variano, soprattutto la domenica e fuori stagione.',
-    stage: 'Tappa {{order}} · {{distance}} prima di {{endName}}',
     photo: 'La tua foto',
     openPhoto: 'Apri la foto',
+    distanceBefore: '{{distance}} prima di {{name}}',
   },
   location: {
     nearVillage: 'Vicino a {{name}}',
@@ -47,7 +47,7 @@ export const map: typeof en.map = {
   },
   form: {
     addTitle: 'Aggiungi un luogo',
-    addHere: 'Aggiungi un luogo nella mia posizione',
+    addHere: 'Aggiungi luogo qui',
     editTitle: 'Modifica il luogo',
     type: 'Tipo di luogo',
     name: 'Nome',
@@ -90,4 +90,5 @@ export const map: typeof en.map = {
     offline: 'Non c’è campo. Le modifiche restano sul telefono e verranno caricate dopo.',
   },
   locating: 'Cerco la tua posizione…',
+  stage: 'Tappa {{order}}',
 };

@@ -22,7 +22,6 @@ export const offlineMaps: typeof en.offlineMaps = {
     to: 'Fino a {{name}}',
     fromTitle: 'Inizio del tratto',
     toTitle: 'Fine del tratto',
-    stage: 'Tappa {{order}}',
     download: 'Scarica',
     downloadLater: 'Scarica più tardi',
     offline: 'Non c’è campo. Il download potrà iniziare quando avrai il Wi-Fi.',

@@ -1,0 +1,129 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import type { Coordinates } from '@vieira/core';
+import { createTestServices } from '../../test/utils/createTestServices';
+import { getCatalogStage } from '../../test/utils/guideFixtures';
+import { renderWithProviders } from '../../test/utils/renderWithProviders';
+import { addWalk, startRuntime, startSession } from '../../test/utils/startRuntime';
+import { addPlace } from '../controllers/map/places';
+
+const SARRIA: Coordinates = [-7.414, 42.777];
+const MADRID: Coordinates = [-3.704, 40.417];
+
+/** The Francés with one fountain and no hostels, whatever content the catalog was built from. */
+function createMapServices() {
+  const services = createTestServices();
+  const fountain = {
+    type: 'water',
+    name: null,
+    lon: SARRIA[0],
+    lat: SARRIA[1],
+    kmAlong: 655,
+  } as const;
+  const route = { ...getCatalogStage('frances', 1).route, hostels: [], amenities: [fountain] };
+  const getRoute = (routeId: string) =>
+    routeId === route.id ? route : services.catalog.getRoute(routeId);
+  return { ...services, catalog: { ...services.catalog, getRoute } };
+}
+
+async function openMapAsGuest() {
+  const services = createMapServices();
+  await renderWithProviders(await startRuntime(services), 'Tabs', { screen: 'Map' });
+  return services;
+}
+
+async function openMapDuringWalk(params?: { placeId: string }) {
+  const services = createMapServices();
+  services.connectivity.setOnline(false);
+  const session = await startSession(services);
+  await addWalk(session);
+  await addPlace(
+    session,
+    { id: 'porch', coordinates: SARRIA },
+    { name: 'Chapel porch', type: 'shelter', note: '' },
+  );
+  await renderWithProviders(session.runtime, 'Tabs', { screen: 'Map', params });
+  return { services, places: session.records.places };
+}
+
+const pressButton = (name: string | RegExp) =>
+  userEvent.press(screen.getByRole('button', { name }));
+
+function longPressMap(coordinates: Coordinates): void {
+  fireEvent(screen.getByTestId('map'), 'longPress', coordinates);
+}
+
+it('does not ask for the location while browsing', async () => {
+  const { location } = await openMapAsGuest();
+  expect(await location.getAccess()).toBe('undetermined');
+});
+
+it('opens a sheet for a fountain', async () => {
+  await openMapAsGuest();
+  await pressButton(/^water pin/);
+  expect(screen.getByText('Drinking water')).toBeOnTheScreen();
+});
+
+it('keeps a locked route off the map', async () => {
+  await openMapAsGuest();
+  await pressButton(/^Change route/);
+  await userEvent.press(screen.getByText('Locked'));
+  expect(screen.getByTestId('map', { includeHiddenElements: true })).toHaveProp(
+    'accessibilityLabel',
+    'Map of Camino Francés',
+  );
+});
+
+it('asks before downloading on mobile data', async () => {
+  const { connectivity } = await openMapAsGuest();
+  act(() => connectivity.store.setState({ isMetered: true }));
+  await pressButton('Download maps');
+  await pressButton('Wait for Wi-Fi');
+  expect(screen.getByText('Waiting for Wi-Fi')).toBeOnTheScreen();
+});
+
+it('plays a haptic on a long press', async () => {
+  const { device } = await openMapAsGuest();
+  longPressMap(SARRIA);
+  expect(device.haptics).toEqual(['impact']);
+});
+
+it.each([
+  [SARRIA, /seen by its followers/],
+  [MADRID, /Only you/],
+])('says who will see a place at %j', async (coordinates, expectedText) => {
+  await openMapDuringWalk();
+  longPressMap(coordinates);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('requires a name for a place', async () => {
+  await openMapDuringWalk();
+  longPressMap(SARRIA);
+  await pressButton('Save place');
+  expect(screen.getByText('Please fill this in.')).toBeOnTheScreen();
+});
+
+it('keeps the draft when the disk is full', async () => {
+  const { services } = await openMapDuringWalk();
+  longPressMap(SARRIA);
+  await userEvent.paste(screen.getByLabelText('Name'), 'Fountain');
+  services.storage.capacityBytes = 0;
+  await pressButton('Save place');
+  expect(screen.getByText(/Could not save/, { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Fountain');
+});
+
+it('shows an offline edit as pending', async () => {
+  await openMapDuringWalk({ placeId: 'porch' });
+  await pressButton('Edit');
+  await userEvent.paste(screen.getByLabelText('Note'), 'Dry bench');
+  await pressButton('Save place');
+  expect(screen.getByText('Dry bench')).toBeOnTheScreen();
+  expect(screen.getByText('Waiting to upload')).toBeOnTheScreen();
+});
+
+it('returns to the map when the open place is deleted elsewhere', async () => {
+  const { places } = await openMapDuringWalk({ placeId: 'porch' });
+  await act(() => places.deleteRecords(['porch']));
+  expect(screen.getByRole('button', { name: /^Change route/ })).toBeOnTheScreen();
+});
