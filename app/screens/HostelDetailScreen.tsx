@@ -53,7 +53,7 @@ function HostelDetail({ route, hostel }: { route: Route; hostel: Hostel }) {
         </AppText>
         <Row wrap>
           <HostelStatusPill hostel={hostel} />
-          {kind && <Pill label={t(`hostel.kinds.${kind}`)} />}
+          {kind && <Pill tone="neutral" label={t(`hostel.kinds.${kind}`)} />}
         </Row>
       </Column>
       <HostelFactCards hostel={hostel} />

@@ -57,7 +57,10 @@ function StageFooter({ route, stage }: { route: Route; stage: Stage }) {
 
 function StageDetail({ route, stage }: { route: Route; stage: Stage }) {
   const { t } = useTranslation(['routes', 'common']);
-  const stats = useStageStats(stage);
+  const stats = useStageStats(stage).map(({ prefix, value, name }) => ({
+    value,
+    label: prefix + name,
+  }));
   const [cursor, setCursor] = useState<{ stageId: string; kmAlong: number } | null>(null);
   const cursorKm = cursor?.stageId === stage.id ? cursor.kmAlong : null;
   const title = t('common:fromTo', { from: stage.startName, to: stage.endName });
@@ -66,7 +69,7 @@ function StageDetail({ route, stage }: { route: Route; stage: Stage }) {
       heroKind="map"
       heroHeight={MAP_HEIGHT}
       hero={<StageMap route={route} stage={stage} cursorKm={cursorKm} />}
-      title={title}
+      title={t('stage.numberedName', { order: stage.order, name: stage.endName })}
       footer={<StageFooter route={route} stage={stage} />}
     >
       <Column gap="none">

@@ -84,7 +84,8 @@ describe('Stage detail', () => {
     await openStage();
     await screen.findByText('Updated just now');
     services.clock.advanceTime(durationMs);
-    await act(() => Promise.resolve(services.connectivity.setOnline(false)));
+    act(() => services.connectivity.setOnline(false));
+    await act(() => jest.advanceTimersByTimeAsync(0));
   }
 
   it('hides a stage of a locked route', async () => {

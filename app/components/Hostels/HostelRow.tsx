@@ -18,6 +18,13 @@ interface HostelRowProps {
   hasCallAction?: boolean;
 }
 
+/** Uses no-break spaces inside each fact, so that the line wraps only between facts. */
+function joinFacts(facts: (string | null)[]): string {
+  return compact(facts)
+    .map((fact) => fact.replaceAll(' ', '\u00a0'))
+    .join('\u00a0· ');
+}
+
 export function HostelRow({ hostel, onPress, distanceLabel, hasCallAction }: HostelRowProps) {
   const { t } = useTranslation('routes');
   const { formatNumber } = useFormatter();
@@ -30,15 +37,15 @@ export function HostelRow({ hostel, onPress, distanceLabel, hasCallAction }: Hos
       <Touchable onPress={onPress} style={styles.target}>
         <Row gap="md">
           <IconTile icon="bed" />
-          <Row fill wrap gap="xs" justify="space-between">
-            <Column gap="none" style={styles.text}>
-              <AppText variant="bodyStrong">{name}</AppText>
-              <AppText variant="caption" color="textMuted">
-                {compact([distanceText, bedsText, priceText]).join(' · ')}
+          <Column gap="xs" fill>
+            <AppText variant="bodyStrong">{name}</AppText>
+            <Row wrap gap="xs">
+              <AppText variant="caption" color="textMuted" style={styles.facts}>
+                {joinFacts([distanceText, bedsText, priceText])}
               </AppText>
-            </Column>
-            <HostelStatusPill hostel={hostel} />
-          </Row>
+              <HostelStatusPill hostel={hostel} />
+            </Row>
+          </Column>
         </Row>
       </Touchable>
       {hasCallAction && phone !== null && (
@@ -53,6 +60,7 @@ export function HostelRow({ hostel, onPress, distanceLabel, hasCallAction }: Hos
 }
 
 const styles = StyleSheet.create({
+  // The pill moves to its own line only when less than `flexBasis` would remain for the text.
+  facts: { flexGrow: 1, flexBasis: 110 },
   target: { flex: 1, paddingVertical: SPACING.md },
-  text: { maxWidth: '100%' },
 });

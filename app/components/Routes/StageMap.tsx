@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  getBounds,
   getCoordinates,
   getPointAtKm,
-  getStageEndCoordinates,
   listStageHostels,
-  sliceLine,
   type Route,
   type Stage,
 } from '@vieira/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MapLine, MapMarker, MapPin } from '../../services/map/MapView';
+import {
+  buildSectionLines,
+  buildStageMarkers,
+  createHostelPin,
+  getSectionCamera,
+} from '../Map/routeLayers';
 import { HeroMap } from './HeroMap';
 
 interface StageMapProps {
@@ -22,27 +24,21 @@ interface StageMapProps {
 }
 
 function createStageLayers(route: Route, stage: Stage) {
-  const coordinates = sliceLine(route.line, stage.startKm, stage.endKm).map(getCoordinates);
-  const lines: MapLine[] = [{ id: stage.id, style: 'walked', coordinates }];
-  const pins = listStageHostels(route, stage).map(({ id, lon, lat }): MapPin => ({
-    id,
-    kind: 'hostel',
-    coordinates: [lon, lat],
-  }));
-  return { camera: { bounds: getBounds(coordinates) }, lines, pins };
+  return {
+    camera: getSectionCamera(route, stage),
+    lines: buildSectionLines(route, stage),
+    pins: listStageHostels(route, stage).map(createHostelPin),
+  };
 }
 
 export function StageMap({ route, stage, cursorKm }: StageMapProps) {
   const { t } = useTranslation('routes');
   const navigation = useNavigation();
   const layers = useMemo(() => createStageLayers(route, stage), [route, stage]);
-  const getPosition = (kmAlong: number) => getCoordinates(getPointAtKm(route.line, kmAlong));
-  const markers: MapMarker[] = [
-    { id: 'start', label: stage.startName, coordinates: getPosition(stage.startKm) },
-    { id: 'end', label: stage.endName, coordinates: getStageEndCoordinates(route, stage) },
-  ];
+  const markers = buildStageMarkers(route, [stage]);
   if (cursorKm !== null) {
-    markers.push({ id: 'cursor', isHighlighted: true, coordinates: getPosition(cursorKm) });
+    const coordinates = getCoordinates(getPointAtKm(route.line, cursorKm));
+    markers.push({ id: 'cursor', isHighlighted: true, coordinates });
   }
   return (
     <HeroMap

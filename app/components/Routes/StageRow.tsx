@@ -1,5 +1,4 @@
 import { listStageNotes, type RouteLine, type Stage } from '@vieira/core';
-import { uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
@@ -7,6 +6,9 @@ import { useStageStats } from '../../hooks/routes/useStageStats';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText, Column, ElevationSparkline, Icon, Pill, Row, Touchable } from '../Common';
 import { NOTE_STYLES } from './noteStyles';
+
+/** The kinds of note that affect whether a stage can be followed on foot. */
+const CAUTION_KINDS = ['closure', 'sparse', 'ferry'] as const;
 
 interface StageRowProps {
   stage: Stage;
@@ -19,9 +21,8 @@ export function StageRow({ stage, line, hasSparkline, onPress }: StageRowProps) 
   const { t } = useTranslation('routes');
   const styles = useStyles();
   const stats = useStageStats(stage);
-  const cautionKinds = uniq(listStageNotes(stage).map(({ kind }) => kind)).filter(
-    (kind) => NOTE_STYLES[kind].tone === 'warning' || kind === 'ferry',
-  );
+  const noteKinds = listStageNotes(stage).map(({ kind }) => kind);
+  const cautionKinds = CAUTION_KINDS.filter((kind) => noteKinds.includes(kind));
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <View style={styles.badge}>
@@ -32,7 +33,7 @@ export function StageRow({ stage, line, hasSparkline, onPress }: StageRowProps) 
       <Column gap="none" fill>
         <AppText variant="bodyStrong">{stage.endName}</AppText>
         <AppText variant="caption" color="textMuted">
-          {stats.map(({ value }) => value).join(' · ')}
+          {stats.map(({ prefix, value }) => prefix + value).join(' · ')}
         </AppText>
         {cautionKinds.length > 0 && (
           <Row gap="xs" wrap style={styles.cautions}>

@@ -6,11 +6,11 @@ import { useFormatter } from '../useFormatter';
 export function useStageStats({ km, ascentM, descentM }: Stage) {
   const { t } = useTranslation('routes');
   const { formatKm, formatMeters } = useFormatter();
-  const distance = { value: formatKm(km), label: t('distance') };
+  const distance = { prefix: '', value: formatKm(km), name: t('distance') };
   if (ascentM === null || descentM === null) return [distance];
   return [
     distance,
-    { value: `↑\u00a0${formatMeters(ascentM)}`, label: t('stage.ascent') },
-    { value: `↓\u00a0${formatMeters(descentM)}`, label: t('stage.descent') },
+    { prefix: '↑\u00a0', value: formatMeters(ascentM), name: t('stage.ascent') },
+    { prefix: '↓\u00a0', value: formatMeters(descentM), name: t('stage.descent') },
   ];
 }

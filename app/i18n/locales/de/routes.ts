@@ -2,8 +2,8 @@ import type * as en from '../en';
 
 export const routes: typeof en.routes = {
   subtitle: 'Zehn Wege oder dein eigener',
-  createRoute: 'Route erstellen',
-  ownRoutes: 'Deine Routen',
+  createRoute: 'Weg erstellen',
+  ownRoutes: 'Deine Wege',
   catalogRoutes: 'Jakobswege',
   stageCount_one: '{{count}} Etappe',
   stageCount_other: '{{count}} Etappen',
@@ -20,7 +20,7 @@ export const routes: typeof en.routes = {
     label: 'Gesperrt',
     unlock: 'Freischalten',
     message:
-      'Schalte diese Route frei, um Etappen, Herbergen und Wetter zu sehen, Karten zu laden und loszuwandern.',
+      'Schalte diesen Weg frei, um Etappen, Herbergen und Wetter zu sehen, Karten zu laden und loszuwandern.',
   },
   guide: {
     character: 'So ist der Weg',
@@ -36,7 +36,7 @@ export const routes: typeof en.routes = {
   notes: {
     title: 'Gut zu wissen',
     sparse: 'Wenige Wegzeichen',
-    closure: 'Sperrung',
+    closure: 'Saisonale Sperrung',
     ferry: 'Fähre',
     water: 'Wasser mitnehmen',
     lodging: 'Übernachtung',

@@ -34,7 +34,7 @@ export const routes = {
   notes: {
     title: 'Good to know',
     sparse: 'Sparse waymarks',
-    closure: 'Closure',
+    closure: 'Seasonal closure',
     ferry: 'Ferry',
     water: 'Carry water',
     lodging: 'Where to sleep',

@@ -36,7 +36,7 @@ export const routes: typeof en.routes = {
   notes: {
     title: 'Conviene saber',
     sparse: 'Señalización escasa',
-    closure: 'Cierre',
+    closure: 'Cierre estacional',
     ferry: 'Barca',
     water: 'Lleva agua',
     lodging: 'Dónde dormir',

@@ -36,7 +36,7 @@ export const routes: typeof en.routes = {
   notes: {
     title: 'Da sapere',
     sparse: 'Segnaletica scarsa',
-    closure: 'Chiusura',
+    closure: 'Chiusura stagionale',
     ferry: 'Traghetto',
     water: 'Porta acqua',
     lodging: 'Dove dormire',

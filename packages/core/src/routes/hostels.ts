@@ -1,9 +1,9 @@
 import { countDaysBetween, foldText } from '../common';
 import type { Hostel, Route, Stage } from './route';
 
-export type HostelStatus = 'open' | 'closed' | 'unknown';
+type HostelStatus = 'open' | 'closed' | 'unknown';
 
-export interface HostelGroup {
+interface HostelGroup {
   villageName: string | null;
   /** Position of the group's first hostel. */
   kmAlong: number;
@@ -17,7 +17,7 @@ export interface HostelFilter {
 }
 
 /** A part of the year, in fractions from 0 (1 January begins) to 1 (31 December ends). */
-export type YearSpan = [start: number, end: number];
+type YearSpan = [start: number, end: number];
 
 /** A leap year, in which every `MM-DD` is a valid date. */
 const REFERENCE_YEAR = 2024;

@@ -55,7 +55,7 @@ export interface Village extends RoutePoint {
 
 /** `municipal` includes regional public hostels, and `parish` those of religious orders. */
 export const HOSTEL_KINDS = ['municipal', 'parish', 'association', 'private'] as const;
-export type HostelKind = (typeof HOSTEL_KINDS)[number];
+type HostelKind = (typeof HOSTEL_KINDS)[number];
 
 /** Null means that the value is not listed. */
 export interface Hostel extends RoutePoint {
