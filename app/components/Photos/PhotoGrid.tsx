@@ -6,7 +6,7 @@ import { Button, EmptyState, Screen, ScreenScroll } from '../Common';
 import { AddPhotosSheet } from './AddPhotosSheet';
 import { DeletePhotosSheet } from './DeletePhotosSheet';
 import { PhotoList, PhotoListSkeleton } from './PhotoList';
-import { UploadBanner } from './UploadStatus';
+import { FailedUploadBanner } from './UploadStatus';
 
 /** A walk's photos by day, with its own footer. Render it as the body of a `Screen`. */
 export function PhotoGrid({ walkId }: { walkId: string }) {
@@ -48,7 +48,7 @@ export function PhotoGrid({ walkId }: { walkId: string }) {
 
   return (
     <Screen
-      header={<UploadBanner collection="photos" records={photos} />}
+      header={<FailedUploadBanner collection="photos" records={photos} />}
       footer={hasPhotos && footer}
     >
       {hasPhotos && <PhotoList walkId={walkId} photos={photos} selection={selection} />}

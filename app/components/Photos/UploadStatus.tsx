@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/theme';
 import { retryFailedUploads } from '../../controllers/photos/uploadMedia';
-import { useUploadCount, type UploadState } from '../../hooks/photos/useUploadState';
+import { useFailedUploadCount, type UploadState } from '../../hooks/photos/useUploadState';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSession } from '../../hooks/useSession';
-import { IconTile, Notice, OfflineBanner, type IconName } from '../Common';
+import { IconTile, Notice, type IconName } from '../Common';
 
 export const UPLOAD_APPEARANCES: Record<UploadState, { icon: IconName; tone: Tone }> = {
   uploading: { icon: 'cloud-upload', tone: 'overlay' },
@@ -23,34 +23,30 @@ export function UploadBadge({ state }: { state: UploadState }) {
   );
 }
 
-interface UploadBannerProps {
+interface FailedUploadBannerProps {
   collection: MediaCollection;
   records: readonly (Photo | Stamp)[];
 }
 
-/** Summarizes the failed or waiting uploads among `records`. */
-export function UploadBanner({ collection, records }: UploadBannerProps) {
+/** Offers to retry the failed uploads among `records`. Empty when there are none. */
+export function FailedUploadBanner({ collection, records }: FailedUploadBannerProps) {
   const { t } = useTranslation(['photos', 'common']);
   const session = useSession();
-  const failedCount = useUploadCount(records, 'failed');
-  const waitingCount = useUploadCount(records, 'waiting');
+  const failedCount = useFailedUploadCount(records);
   const retry = useAsyncAction(async () => {
     const ids = records.map(({ id }) => id);
     if (session) await retryFailedUploads(session, collection, ids);
   });
 
-  if (failedCount > 0) {
-    return (
-      <Notice
-        isBanner
-        tone="danger"
-        message={t('banner.failed', { count: failedCount })}
-        action={{ label: t('common:retry'), onPress: retry.run }}
-      />
-    );
-  }
-  if (waitingCount === 0) return null;
-  return <OfflineBanner message={t('banner.waiting', { count: waitingCount })} />;
+  if (failedCount === 0) return null;
+  return (
+    <Notice
+      isBanner
+      tone="danger"
+      message={t('failedUploads', { count: failedCount })}
+      action={{ label: t('common:retry'), onPress: retry.run }}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

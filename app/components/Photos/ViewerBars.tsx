@@ -87,7 +87,7 @@ export function ViewerFooter(props: ViewerFooterProps) {
           isDisabled={!uri}
           onPress={share.run}
         />
-        <Row gap="none" fill justify="center">
+        <Row fill justify="center">
           <IconButton
             icon="chevron-back"
             tone="overlay"

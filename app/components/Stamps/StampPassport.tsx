@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useIsRestoring, useRecord, useWalkRecords } from '../../hooks/useRecords';
 import { AppText, Button, Column, Screen, Skeleton } from '../Common';
-import { UploadBanner } from '../Photos/UploadStatus';
+import { FailedUploadBanner } from '../Photos/UploadStatus';
 import { CompostelaCard } from './CompostelaCard';
 import { PassportCover } from './PassportCover';
 import { PassportPage } from './PassportPage';
@@ -25,7 +25,7 @@ export function StampPassport({ walkId }: { walkId: string }) {
 
   return (
     <Screen
-      header={<UploadBanner collection="stamps" records={stamps} />}
+      header={<FailedUploadBanner collection="stamps" records={stamps} />}
       footer={<Button grow icon="ribbon" label={t('add')} onPress={() => openEditor()} />}
     >
       <FlashList

@@ -9,31 +9,32 @@ export type UploadState = 'uploading' | 'waiting' | 'failed';
 
 const getQueueStore = (session: Session) => session.queue.store;
 
-function getUploadState(
+function listUploads(
   operations: ReadonlyMap<string, SyncOperation>,
   record: Photo | Stamp,
-  isOnline: boolean,
-): UploadState | null {
+): SyncOperation[] {
   const keys = listUploadKeys(getMediaCollection(record), record.id);
-  if (!keys.some((key) => operations.has(key))) return null;
-  if (keys.some((key) => operations.get(key)?.hasFailed)) return 'failed';
-  return isOnline ? 'uploading' : 'waiting';
+  return keys.flatMap((key) => operations.get(key) ?? []);
 }
+
+const hasFailed = (operation: SyncOperation) => operation.hasFailed;
 
 /** Returns null when this phone has nothing left to upload for `record`. */
 export function useUploadState(record: Photo | Stamp): UploadState | null {
   const isOnline = useIsOnline();
-  return useSessionStore(getQueueStore, ({ operations }) =>
-    getUploadState(operations, record, isOnline),
-  );
+  return useSessionStore(getQueueStore, ({ operations }) => {
+    const uploads = listUploads(operations, record);
+    if (uploads.length === 0) return null;
+    if (uploads.some(hasFailed)) return 'failed';
+    return isOnline ? 'uploading' : 'waiting';
+  });
 }
 
-export function useUploadCount(records: readonly (Photo | Stamp)[], state: UploadState): number {
-  const isOnline = useIsOnline();
-  const count = useSessionStore(getQueueStore, ({ operations }) =>
-    operations.size === 0
-      ? 0
-      : records.filter((record) => getUploadState(operations, record, isOnline) === state).length,
-  );
+export function useFailedUploadCount(records: readonly (Photo | Stamp)[]): number {
+  const count = useSessionStore(getQueueStore, ({ operations }) => {
+    // The queue is usually far shorter than `records`.
+    if (![...operations.values()].some(hasFailed)) return 0;
+    return records.filter((record) => listUploads(operations, record).some(hasFailed)).length;
+  });
   return count ?? 0;
 }

@@ -46,13 +46,6 @@ export const photos: typeof en.photos = {
     waiting: 'Wartet auf Empfang',
     failed: 'Hochladen fehlgeschlagen',
   },
-  banner: {
-    waiting_one: 'Ein Foto ist auf diesem Handy gesichert und wird bei Empfang hochgeladen.',
-    waiting_other:
-      '{{count}} Fotos sind auf diesem Handy gesichert und werden bei Empfang hochgeladen.',
-    failed_one: 'Ein Foto wurde nicht hochgeladen. Es ist noch auf diesem Handy.',
-    failed_other: '{{count}} Fotos wurden nicht hochgeladen. Sie sind noch auf diesem Handy.',
-  },
   empty: {
     title: 'Halte fest, was du siehst',
     message: 'Hier sammeln sich deine Fotos Tag für Tag, auch ohne Empfang.',
@@ -80,4 +73,6 @@ export const photos: typeof en.photos = {
     notDownloaded: 'Das große Foto ist noch nicht auf diesem Handy. Es wird bei Empfang geladen.',
     onOtherPhone: 'Dieses Foto erscheint, sobald dein anderes Handy es hochgeladen hat.',
   },
+  failedUploads_one: 'Ein Foto wurde nicht hochgeladen. Es ist noch auf diesem Handy.',
+  failedUploads_other: '{{count}} Fotos wurden nicht hochgeladen. Sie sind noch auf diesem Handy.',
 };

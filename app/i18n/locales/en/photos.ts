@@ -44,12 +44,6 @@ export const photos = {
     waiting: 'Waiting for signal',
     failed: 'Upload failed',
   },
-  banner: {
-    waiting_one: 'One photo is safe on this phone and will upload when you have signal.',
-    waiting_other: '{{count}} photos are safe on this phone and will upload when you have signal.',
-    failed_one: 'One photo could not be uploaded. It is still on this phone.',
-    failed_other: '{{count}} photos could not be uploaded. They are still on this phone.',
-  },
   empty: {
     title: 'Keep what you saw',
     message: 'Your photos gather here day by day, even without signal.',
@@ -75,4 +69,6 @@ export const photos = {
     notDownloaded: 'The full photo is not on this phone yet. It loads when you have signal.',
     onOtherPhone: 'This photo appears once your other phone has uploaded it.',
   },
+  failedUploads_one: 'One photo could not be uploaded. It is still on this phone.',
+  failedUploads_other: '{{count}} photos could not be uploaded. They are still on this phone.',
 };

@@ -46,13 +46,6 @@ export const photos: typeof en.photos = {
     waiting: 'Esperando cobertura',
     failed: 'No se pudo subir',
   },
-  banner: {
-    waiting_one: 'Una foto está guardada en este teléfono y se subirá cuando haya cobertura.',
-    waiting_other:
-      '{{count}} fotos están guardadas en este teléfono y se subirán cuando haya cobertura.',
-    failed_one: 'No se pudo subir una foto. Sigue en este teléfono.',
-    failed_other: 'No se pudieron subir {{count}} fotos. Siguen en este teléfono.',
-  },
   empty: {
     title: 'Guarda lo que has visto',
     message: 'Tus fotos se reúnen aquí día a día, incluso sin cobertura.',
@@ -81,4 +74,6 @@ export const photos: typeof en.photos = {
       'La foto completa aún no está en este teléfono. Se cargará cuando haya cobertura.',
     onOtherPhone: 'Esta foto aparecerá cuando tu otro teléfono la haya subido.',
   },
+  failedUploads_one: 'No se pudo subir una foto. Sigue en este teléfono.',
+  failedUploads_other: 'No se pudieron subir {{count}} fotos. Siguen en este teléfono.',
 };

@@ -45,13 +45,6 @@ export const photos: typeof en.photos = {
     waiting: 'In attesa di campo',
     failed: 'Caricamento non riuscito',
   },
-  banner: {
-    waiting_one: 'Una foto è al sicuro sul telefono e verrà caricata quando avrai campo.',
-    waiting_other:
-      '{{count}} foto sono al sicuro sul telefono e verranno caricate quando avrai campo.',
-    failed_one: 'Una foto non è stata caricata. È ancora su questo telefono.',
-    failed_other: '{{count}} foto non sono state caricate. Sono ancora su questo telefono.',
-  },
   empty: {
     title: 'Conserva ciò che hai visto',
     message: 'Le tue foto si raccolgono qui giorno per giorno, anche senza campo.',
@@ -78,4 +71,6 @@ export const photos: typeof en.photos = {
       'La foto intera non è ancora su questo telefono. Si caricherà quando avrai campo.',
     onOtherPhone: 'Questa foto comparirà quando l’altro telefono l’avrà caricata.',
   },
+  failedUploads_one: 'Una foto non è stata caricata. È ancora su questo telefono.',
+  failedUploads_other: '{{count}} foto non sono state caricate. Sono ancora su questo telefono.',
 };

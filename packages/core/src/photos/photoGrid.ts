@@ -3,7 +3,7 @@ import type { Photo } from './photo';
 
 export const PHOTO_GRID_COLUMN_COUNT = 3;
 
-export type PhotoGridRow =
+type PhotoGridRow =
   { type: 'header'; key: string; date: string } | { type: 'photos'; key: string; photos: Photo[] };
 
 export function sortPhotosNewestFirst(photos: readonly Photo[]): Photo[] {
