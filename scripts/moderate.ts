@@ -5,10 +5,9 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { listReports, RESOLUTIONS, resolveReport } from './moderation/resolveReport';
 
-const USAGE = `Usage: GOOGLE_CLOUD_PROJECT=ID npm run moderate -- list | (${RESOLUTIONS.join(' | ')}) REPORT_ID`;
+const USAGE = `Usage: npm run moderate -- PROJECT_ID list | PROJECT_ID (${RESOLUTIONS.join(' | ')}) REPORT_ID`;
 
-async function runCommand([command, reportId]: string[]): Promise<void> {
-  const { GOOGLE_CLOUD_PROJECT: projectId } = process.env;
+async function runCommand([projectId, command, reportId]: string[]): Promise<void> {
   if (!projectId) throw new Error(USAGE);
   const app = initializeApp({ projectId });
   const clients = { auth: getAuth(app), clock: systemClock, firestore: getFirestore(app) };

@@ -1,20 +1,21 @@
-import { isInKmRange, type KmRange, type User } from '@vieira/core';
+import { findStageAtKm, isInKmRange, type KmRange, type User } from '@vieira/core';
 import { buildDemoWalk } from './buildDemoWalk';
 import { seedAccount, seedWalk, type AdminClients, type TestAccount } from './seedRecords';
+import { getCatalogRoute } from './seedTrail';
 
-/** Creates an account with an active walk whose progress is `kmAlong`, or unknown for null. */
+/** Creates an account with an active walk whose progress is `kmAlong`. */
 export async function seedWalker(
   clients: AdminClients,
-  { routeId, kmAlong, ...userFields }: Partial<User> & { routeId: string; kmAlong: number | null },
+  { routeId, kmAlong, ...userFields }: Partial<User> & { routeId: string; kmAlong: number },
 ): Promise<TestAccount & { walkId: string }> {
   const account = await seedAccount(clients, userFields);
   const demoWalk = buildDemoWalk({
     ownerId: account.userId,
     routeId,
-    firstStageOrder: 1,
+    firstStageOrder: findStageAtKm(getCatalogRoute(routeId), kmAlong)?.order,
     walkedStageCount: 0,
   });
-  demoWalk.walk.progress = kmAlong === null ? null : { kmAlong, recordedAt: Date.now() };
+  demoWalk.walk.progress = { kmAlong, recordedAt: Date.now() };
   await seedWalk(clients, demoWalk);
   return { ...account, walkId: demoWalk.walk.id };
 }

@@ -7,6 +7,7 @@ import { seedPresence, seedTrail } from '../../dev/seed/seedTrail';
 import { clearRouteSection, seedWalker } from '../../dev/seed/seedWalker';
 import { fillField, findText, pressButton, selectTab } from '../e2e/support/actions';
 import { expect, test } from '../e2e/support/fixtures';
+import { pressPin, toggleFilters } from '../e2e/support/map';
 import { openTrailSection, scanQrCode, sendChatMessage } from '../e2e/support/trail';
 import { captureScreen } from './captureScreen';
 
@@ -102,6 +103,14 @@ test('board', async ({ openApp, admin }) => {
   await captureWithText(page, 'board-queued', 'Waiting for signal');
   await pressButton(page, 'Delete post');
   await captureWithText(page, 'delete-post', 'Delete this post?');
+});
+
+test('post on the map', async ({ openApp, admin }) => {
+  const page = await openApp(await seedBusyTrail(admin));
+  await selectTab(page, 'Map');
+  await toggleFilters(page, ['Hostels']);
+  await pressPin(page, 'post');
+  await captureWithText(page, 'post-sheet', 'From the board');
 });
 
 test('connect', async ({ openApp, admin }) => {

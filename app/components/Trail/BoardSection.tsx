@@ -11,8 +11,8 @@ import { listQueuedPosts, type QueuedPost } from '../../controllers/trail/posts'
 import type { OnRouteLocation } from '../../controllers/trail/trailLocation';
 import { getRowCountStore, postCache, showMoreRows } from '../../controllers/trail/trailStores';
 import { watchPosts } from '../../controllers/trail/watchPosts';
-import { usePersonMenu } from '../../hooks/connections/usePersonMenu';
 import { useVisiblePosts } from '../../hooks/trail/useNearbyPosts';
+import { usePostActions } from '../../hooks/trail/usePostActions';
 import { useQueuedOperations } from '../../hooks/trail/useQueuedOperations';
 import { useTrailListener } from '../../hooks/trail/useTrailListener';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -25,8 +25,7 @@ import {
   SectionHeader,
   useScreenContentStyle,
 } from '../Common';
-import { PersonMenuSheets } from '../Moderation/PersonMenuSheets';
-import { DeletePostSheet } from './DeletePostSheet';
+import { PostActionSheets } from './PostActionSheets';
 import { PostComposerSheet } from './PostComposerSheet';
 import { PostContent } from './PostContent';
 import { QueuedPostContent } from './QueuedPostContent';
@@ -45,10 +44,9 @@ export function BoardSection({
   const distance = useFormatter().formatKm(TRAIL_RANGE_KM, 0);
   const contentStyle = useScreenContentStyle();
   const now = useNow();
-  const menu = usePersonMenu();
+  const actions = usePostActions();
   const listRef = useRef<FlashListRef<BoardItem>>(null);
   const [isComposing, setIsComposing] = useState(false);
-  const [postIdToDelete, setPostIdToDelete] = useState<string | null>(null);
 
   const listener = useTrailListener(watchPosts, location);
   const { isComplete, currentAt } = useStore(postCache.getStore(session));
@@ -73,15 +71,9 @@ export function BoardSection({
   const renderItem = ({ item }: { item: BoardItem }) => (
     <Card style={styles.card}>
       {'queueKey' in item ? (
-        <QueuedPostContent session={session} post={item} onDelete={setPostIdToDelete} />
+        <QueuedPostContent session={session} post={item} onDelete={actions.setPostIdToDelete} />
       ) : (
-        <PostContent
-          post={item}
-          viewer={location}
-          now={now}
-          onDelete={setPostIdToDelete}
-          onOpenMenu={menu.openMenu}
-        />
+        <PostContent post={item} viewer={location} now={now} actions={actions} />
       )}
     </Card>
   );
@@ -135,12 +127,7 @@ export function BoardSection({
       </TrailListFrame>
       {!isEmpty && <Button {...composeAction} style={styles.composeButton} />}
       <PostComposerSheet isOpen={isComposing} onClose={() => setIsComposing(false)} />
-      <DeletePostSheet
-        session={session}
-        postId={postIdToDelete}
-        onClose={() => setPostIdToDelete(null)}
-      />
-      <PersonMenuSheets session={session} menu={menu} />
+      <PostActionSheets session={session} actions={actions} />
     </>
   );
 }

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '../../constants/theme';
 import type { RoutePosition } from '../../controllers/trail/trailLocation';
-import type { PersonMenuTarget } from '../../hooks/connections/usePersonMenu';
 import { useOffsetFormatter } from '../../hooks/trail/useOffsetFormatter';
+import type { PostActions } from '../../hooks/trail/usePostActions';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSession } from '../../hooks/useSession';
 import { AppText, Avatar, Column, IconButton, Pill, Row } from '../Common';
@@ -35,12 +35,11 @@ interface PostContentProps {
   post: BulletinPost;
   viewer: RoutePosition;
   now: number;
-  onDelete: (postId: string) => void;
-  onOpenMenu: (target: PersonMenuTarget) => void;
+  actions: PostActions;
 }
 
 /** A published post, for a card in the feed or for a sheet. */
-export function PostContent({ post, viewer, now, onDelete, onOpenMenu }: PostContentProps) {
+export function PostContent({ post, viewer, now, actions }: PostContentProps) {
   const { t } = useTranslation('trail');
   const { formatAge, formatQuantity } = useFormatter();
   const { describeOffset } = useOffsetFormatter();
@@ -59,14 +58,16 @@ export function PostContent({ post, viewer, now, onDelete, onOpenMenu }: PostCon
       icon="trash-outline"
       tone="plain"
       label={t('post.delete')}
-      onPress={() => onDelete(id)}
+      onPress={() => actions.setPostIdToDelete(id)}
     />
   ) : (
     <IconButton
       icon="ellipsis-horizontal"
       tone="plain"
       label={t('post.options', { name })}
-      onPress={() => onOpenMenu({ person: { userId: authorId, displayName: name }, postId: id })}
+      onPress={() =>
+        actions.authorMenu.openMenu({ person: { userId: authorId, displayName: name }, postId: id })
+      }
     />
   );
 

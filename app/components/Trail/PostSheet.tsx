@@ -1,14 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
-import { usePersonMenu } from '../../hooks/connections/usePersonMenu';
 import { useVisiblePosts } from '../../hooks/trail/useNearbyPosts';
+import { usePostActions } from '../../hooks/trail/usePostActions';
 import { useTrailLocation } from '../../hooks/trail/useTrailLocation';
 import { useNow } from '../../hooks/useNow';
 import { useSession } from '../../hooks/useSession';
 import { Sheet } from '../Common';
-import { PersonMenuSheets } from '../Moderation/PersonMenuSheets';
-import { DeletePostSheet } from './DeletePostSheet';
+import { PostActionSheets } from './PostActionSheets';
 import { PostContent } from './PostContent';
 
 interface PostSheetProps extends Pick<ViewProps, 'onLayout'> {
@@ -21,11 +20,10 @@ export function PostSheet({ postId, onClose, onLayout }: PostSheetProps) {
   const { t } = useTranslation('trail');
   const session = useSession();
   const now = useNow();
-  const menu = usePersonMenu();
+  const actions = usePostActions();
   const location = useTrailLocation();
   const viewer = location.status === 'onRoute' ? location : null;
   const post = useVisiblePosts(viewer, now).find(({ id }) => id === postId);
-  const [postIdToDelete, setPostIdToDelete] = useState<string | null>(null);
   // The last post stays rendered while the sheet slides away.
   const [shownPost, setShownPost] = useState(post);
   if (post && post !== shownPost) setShownPost(post);
@@ -36,7 +34,7 @@ export function PostSheet({ postId, onClose, onLayout }: PostSheetProps) {
   }, [isPostGone, onClose]);
 
   if (!session || !viewer || !shownPost) return null;
-  const isCovered = menu.step !== null || postIdToDelete !== null;
+  const isCovered = actions.authorMenu.step !== null || actions.postIdToDelete !== null;
   return (
     <>
       <Sheet
@@ -46,20 +44,9 @@ export function PostSheet({ postId, onClose, onLayout }: PostSheetProps) {
         onClose={onClose}
         title={t('post.sheetTitle')}
       >
-        <PostContent
-          post={shownPost}
-          viewer={viewer}
-          now={now}
-          onDelete={setPostIdToDelete}
-          onOpenMenu={menu.openMenu}
-        />
+        <PostContent post={shownPost} viewer={viewer} now={now} actions={actions} />
       </Sheet>
-      <DeletePostSheet
-        session={session}
-        postId={postIdToDelete}
-        onClose={() => setPostIdToDelete(null)}
-      />
-      <PersonMenuSheets session={session} menu={menu} />
+      <PostActionSheets session={session} actions={actions} />
     </>
   );
 }

@@ -36,7 +36,7 @@ async function notifyOperator(
   { getSetting, mailer }: FunctionServices,
   { id, reason }: ReportRequest,
 ) {
-  const text = `Abuse report ${id} is waiting. Review it with: npm run moderate -- list`;
+  const text = `Abuse report ${id} is waiting. Review it with: npm run moderate -- PROJECT_ID list`;
   try {
     const subject = `Vieira abuse report: ${reason}`;
     await mailer.sendMail({ to: getSetting('OPERATOR_EMAIL'), subject, text, html: text });

@@ -36,7 +36,7 @@ export const trail: typeof en.trail = {
   visibility: {
     show: 'Für Pilger sichtbar sein',
     detail: 'Dein Name und dein Standort, auf 500 m gerundet',
-    hidden: 'Du bist verborgen. Andere Pilger sehen dich hier nicht.',
+    hidden: 'Andere Pilger sehen dich nicht.',
     stale:
       'Dein Standort wurde {{age}} aktualisiert. Andere sehen dich wieder, sobald du weitergehst.',
   },

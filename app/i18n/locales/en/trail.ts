@@ -34,7 +34,7 @@ export const trail = {
   visibility: {
     show: 'Show me on the Trail',
     detail: 'Your name and position, to half a kilometre',
-    hidden: 'You are hidden. Other pilgrims cannot see you here.',
+    hidden: 'Other pilgrims cannot see you.',
     stale: 'Your position was last updated {{age}}. Others will see you again when you walk on.',
   },
   location: {

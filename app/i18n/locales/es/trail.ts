@@ -36,7 +36,7 @@ export const trail: typeof en.trail = {
   visibility: {
     show: 'Mostrarme a otros peregrinos',
     detail: 'Tu nombre y tu posición, redondeada a medio kilómetro',
-    hidden: 'No estás visible. Los demás peregrinos no te ven aquí.',
+    hidden: 'Los demás peregrinos no te ven.',
     stale: 'Tu posición se actualizó {{age}}. Volverán a verte cuando sigas caminando.',
   },
   location: {

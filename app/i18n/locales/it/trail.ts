@@ -36,7 +36,7 @@ export const trail: typeof en.trail = {
   visibility: {
     show: 'Mostrami agli altri pellegrini',
     detail: 'Il tuo nome e la posizione, al mezzo chilometro',
-    hidden: 'Non sei visibile. Gli altri pellegrini non ti vedono qui.',
+    hidden: 'Gli altri pellegrini non ti vedono.',
     stale: 'La tua posizione è stata aggiornata {{age}}. Gli altri ti rivedranno quando riparti.',
   },
   location: {
