@@ -13,7 +13,9 @@ function pressButton(name: string | RegExp): Promise<void> {
 
 async function renderRecording(distanceKm: number, route = getFrancesRoute()) {
   const services = createTestServices();
-  services.catalog = { ...services.catalog, getRoute: () => route };
+  // The test map renders every pin as a button, which slows each query by role.
+  const routeWithFewPins = { ...route, hostels: route.hostels.slice(-3), amenities: [] };
+  services.catalog = { ...services.catalog, getRoute: () => routeWithFewPins };
   const walker = await startWalker(distanceKm, services);
   await renderWithProviders(walker.session.runtime, 'ActiveWalk', { walkId: walker.walkId });
   return walker;
@@ -115,6 +117,12 @@ describe('recording', () => {
     await pressButton(/Next hostel/);
     await pressButton('Call Casa García');
     expect(services.device.openedUrls).toEqual(['tel:+34982157842']);
+  });
+
+  it("opens a pin's sheet", async () => {
+    await renderRecording(0, createRouteWithHostels([{ kmAlong: 10, name: 'Refuge Orisson' }]));
+    await pressButton(/^hostel pin/);
+    expect(screen.getByText('Refuge Orisson')).toBeOnTheScreen();
   });
 
   it('copies the position and calls 112 offline', async () => {

@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
-import { MINUTE_MS } from '@vieira/core';
+import { MINUTE_MS, type Coordinates } from '@vieira/core';
 import { buildDemoWalk } from '../../dev/seed/buildDemoWalk';
 import { seedAccount, seedWalk, type AdminClients } from '../../dev/seed/seedRecords';
 import { fillField, findText, pressButton, setAppTime } from '../e2e/support/actions';
 import { expect, test } from '../e2e/support/fixtures';
 import {
+  acceptLocationDisclosure,
   endStage,
   minimizeActiveWalk,
   openActiveWalk,
@@ -12,7 +13,10 @@ import {
   simulateWalking,
   startStage,
 } from '../e2e/support/walking';
+import { createWalkLeg, generateFixes } from '../utils/generateFixes';
 import { captureScreen } from './captureScreen';
+
+const FERROL: Coordinates = [-8.242, 43.478];
 
 async function seedWalker(admin: AdminClients, walkedStageCount: number, firstStageOrder?: number) {
   const account = await seedAccount(admin);
@@ -40,6 +44,7 @@ test('start walk', async ({ openApp, admin }) => {
   await captureScreen(page, 'walk-start-search');
   await page.getByRole('radio', { name: /Arzúa/ }).click();
   await findText(page, 'Day 3').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'walk-start-stages');
   await pressButton(page, 'Start now');
   await captureScreen(page, 'walk-start-second');
   await pressButton(page, 'Pause it and start');
@@ -74,6 +79,26 @@ test('interruptions', async ({ openApp, admin }) => {
   await captureScreen(page, 'walk-access-denied');
   await pressButton(page, 'Pause');
   await captureScreen(page, 'walk-paused');
+});
+
+test('planned walk and leaving the route', async ({ openApp, admin }) => {
+  const page = await openApp(await seedAccount(admin));
+  await page.evaluate(() => {
+    const route = window.vieira.services.catalog.getRoute('ingles');
+    if (route) route.lineAccuracy = 'surveyed';
+  });
+  await pressButton(page, /^Camino Inglés/);
+  await pressButton(page, 'Start walk');
+  await pressButton(page, 'Save for later');
+  await pressButton(page, /Camino Inglés/);
+  await captureScreen(page, 'walk-planned');
+  await pressButton(page, 'Start now');
+  await acceptLocationDisclosure(page);
+  const fixes = generateFixes([createWalkLeg(500, { bearingDegrees: 315 })], { start: FERROL });
+  await page.evaluate((batch) => window.vieira.services.location.replayFixes(batch), fixes);
+  await captureScreen(page, 'walk-off-route');
+  await pressButton(page, 'More options');
+  await captureSheet(page, /Finish walk/, 'walk-finish');
 });
 
 test('ending', async ({ openApp, admin }) => {

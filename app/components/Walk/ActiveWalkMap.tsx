@@ -8,14 +8,14 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import type { Session } from '../../controllers/session/Session';
 import type { MapCamera } from '../../services/map/MapView';
 import { Column, IconButton, MapCanvas, Pill, Row } from '../Common';
+import { PinSheet } from '../Map/PinSheet';
 import { getSectionCamera } from '../Map/routeLayers';
-import { PostSheet } from '../Trail/PostSheet';
 import { ActiveWalkMenu } from './ActiveWalkMenu';
 import { EmergencySheet } from './EmergencySheet';
 import { useWalkMapLayers } from './useWalkMapLayers';
 import { WalkStatusPill } from './WalkStatusPill';
 
-const FOLLOW_ZOOM = 12.5;
+const FOLLOW_ZOOM = 12;
 
 /** Follows the walker, or frames the day before the first fix, until a gesture moves the map. */
 function useFollowCamera({ route, stage, start, destination }: WalkDay) {
@@ -43,20 +43,16 @@ export function ActiveWalkMap({ session, day }: { session: Session; day: WalkDay
     () => ({ top: paddingTop + MIN_TOUCH_SIZE, bottom: RADIUS.cover }),
     [paddingTop],
   );
-  const { lines, pins, markers } = useWalkMapLayers(day);
+  const { lines, items, pins, markers } = useWalkMapLayers(day);
   const { camera, stopFollowing, startFollowing } = useFollowCamera(day);
-  const [postId, setPostId] = useState<string | null>(null);
-  const [isEmergencyOpen, setIsEmergencyOpen] = useState(false);
-
-  const openPin = useCallback(
-    (pinId: string) => {
-      const kind = pins.find(({ id }) => id === pinId)?.kind;
-      if (kind === 'post') setPostId(pinId);
-      if (kind === 'hostel')
-        navigation.navigate('HostelDetail', { routeId: route.id, hostelId: pinId });
-    },
-    [navigation, pins, route.id],
-  );
+  const [selectedPinId, setSelectedPinId] = useState<string | null>(null);
+  const [openSheet, setOpenSheet] = useState<'pin' | 'emergency' | null>(null);
+  const selectedItem = items.find(({ pin }) => pin.id === selectedPinId);
+  const closeSheet = () => setOpenSheet(null);
+  const openPin = useCallback((pinId: string) => {
+    setSelectedPinId(pinId);
+    setOpenSheet('pin');
+  }, []);
 
   return (
     <View style={styles.container}>
@@ -97,7 +93,7 @@ export function ActiveWalkMap({ session, day }: { session: Session; day: WalkDay
           icon="medkit"
           tone="danger"
           label={t('emergency.title')}
-          onPress={() => setIsEmergencyOpen(true)}
+          onPress={() => setOpenSheet('emergency')}
         />
         <IconButton
           icon="navigate"
@@ -106,12 +102,16 @@ export function ActiveWalkMap({ session, day }: { session: Session; day: WalkDay
           onPress={startFollowing}
         />
       </Row>
-      <EmergencySheet
-        route={route}
-        isOpen={isEmergencyOpen}
-        onClose={() => setIsEmergencyOpen(false)}
-      />
-      <PostSheet postId={postId} onClose={() => setPostId(null)} />
+      <EmergencySheet route={route} isOpen={openSheet === 'emergency'} onClose={closeSheet} />
+      {selectedItem && (
+        <PinSheet
+          key={selectedPinId}
+          item={selectedItem}
+          route={route}
+          isOpen={openSheet === 'pin'}
+          onClose={closeSheet}
+        />
+      )}
     </View>
   );
 }

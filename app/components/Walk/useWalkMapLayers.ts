@@ -2,14 +2,10 @@ import { decodeTrack, getCoordinates, getPointAtKm, type WalkDay } from '@vieira
 import { isEqual } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useNearbyPosts } from '../../hooks/trail/useNearbyPosts';
-import { useRecords } from '../../hooks/useRecords';
-import type { MapMarker, MapPin } from '../../services/map/MapView';
-import {
-  buildProgressLines,
-  createAmenityPin,
-  createHostelPin,
-  createPlacePin,
-} from '../Map/routeLayers';
+import { useRecords, useWalkRecords } from '../../hooks/useRecords';
+import type { MapMarker } from '../../services/map/MapView';
+import { listMapItems } from '../Map/mapItems';
+import { buildProgressLines } from '../Map/routeLayers';
 import { buildTrackLines } from './trackLines';
 
 /** The lines are sent to the native map with each new point, so only this much route is drawn. */
@@ -27,6 +23,7 @@ function useStablePosts() {
 export function useWalkMapLayers({ walk, route, stage, start, destination }: WalkDay) {
   const posts = useStablePosts();
   const places = useRecords('places');
+  const photos = useWalkRecords('photos', walk.id);
   const { name: startName, kmAlong: dayStartKm } = start;
   const { name: endName, kmAlong: dayEndKm } = destination;
   const startKm = Math.max(Math.min(walk.startKm, dayStartKm), dayStartKm - ROUTE_MARGIN_KM);
@@ -44,16 +41,11 @@ export function useWalkMapLayers({ walk, route, stage, start, destination }: Wal
     [routeLines, chunkPoints, trackTail],
   );
 
-  const pins = useMemo(() => {
-    const isInRange = ({ kmAlong }: { kmAlong: number }) =>
-      kmAlong >= dayStartKm - ROUTE_MARGIN_KM && kmAlong <= dayEndKm + ROUTE_MARGIN_KM;
-    return [
-      ...route.hostels.filter(isInRange).map(createHostelPin),
-      ...route.amenities.filter(isInRange).map(createAmenityPin),
-      ...places.map(createPlacePin),
-      ...posts.map(({ id, lon, lat }): MapPin => ({ id, kind: 'post', coordinates: [lon, lat] })),
-    ];
-  }, [route, dayStartKm, dayEndKm, places, posts]);
+  const items = useMemo(
+    () => listMapItems({ route, places, photos, posts }),
+    [route, places, photos, posts],
+  );
+  const pins = useMemo(() => items.map(({ pin }) => pin), [items]);
 
   const markers = useMemo((): MapMarker[] => {
     const locateKm = (km: number) => getCoordinates(getPointAtKm(route.line, km));
@@ -63,5 +55,5 @@ export function useWalkMapLayers({ walk, route, stage, start, destination }: Wal
     ];
   }, [route, startName, dayStartKm, endName, dayEndKm]);
 
-  return { lines, pins, markers };
+  return { lines, items, pins, markers };
 }

@@ -4,7 +4,7 @@ import type { HealthAccess, Hike } from '../../services/health/HealthStore';
 import { memoizePerOwner } from '../../stores/memoizePerOwner';
 import type { Session } from '../session/Session';
 
-export type HealthAttempt = 'saving' | 'saved' | 'failed' | Exclude<HealthAccess, 'granted'>;
+type HealthAttempt = 'saving' | 'saved' | 'failed' | Exclude<HealthAccess, 'granted'>;
 
 /** The latest attempt since launch, by stage log id. */
 export const getHealthAttemptStore = memoizePerOwner((_session: Session) =>

@@ -139,7 +139,10 @@ export function finishWalk(session: Session, walkId: string): Promise<void> {
   return runWithStageLock(session, async () => {
     if (records.walks.getRecord(walkId)?.status === 'finished') return;
     const stage = findOpenStage(session, walkId);
-    await records.walks.updateRecord(walkId, getFinishFields(services.clock.getTime()));
+    await records.walks.updateRecord(walkId, {
+      ...(stage && getProgressFields(stage)),
+      ...getFinishFields(services.clock.getTime()),
+    });
     await reconcileStages(session);
     announceEnding(session, stage);
   });

@@ -9,7 +9,7 @@ import { useNow } from '../useNow';
 import { useRuntime } from '../useRuntime';
 import { useSessionStore } from '../useSession';
 
-export type RecordingProblem = LocationProblem | 'storage' | 'task' | 'noSignal';
+type RecordingProblem = LocationProblem | 'storage' | 'task' | 'noSignal';
 
 /** Returns why a stage that should be recording is not, or null. */
 export function useRecordingProblem(stage: OpenStage | null): RecordingProblem | null {

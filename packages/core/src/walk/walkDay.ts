@@ -5,7 +5,7 @@ import { findDayDestination } from './stageOutlook';
 import type { Walk } from './walk';
 import { findNextStageStart, type WalkEndpoint } from './walkEndpoints';
 
-export type WalkPhase = 'planned' | 'recording' | 'paused' | 'betweenStages';
+type WalkPhase = 'planned' | 'recording' | 'paused' | 'betweenStages';
 
 /** The stage that an unfinished walk is on, or the one that it would start next. */
 export interface WalkDay {
