@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { SHEET_ANIMATION_MS, SheetPanel, type SheetPanelProps } from './SheetPanel';
 
@@ -16,6 +16,8 @@ export interface SheetControl {
  */
 export function Sheet(props: SheetPanelProps) {
   const isVisible = useIsFocused() && props.isOpen;
+  // The portal host renders its children without keys, and would reuse another sheet's panel.
+  const panelKey = useId();
   const [isMounted, setIsMounted] = useState(false);
   if (isVisible && !isMounted) setIsMounted(true);
 
@@ -30,7 +32,7 @@ export function Sheet(props: SheetPanelProps) {
   if (!isMounted) return null;
   return (
     <Portal>
-      <SheetPanel {...props} isOpen={isVisible} />
+      <SheetPanel key={panelKey} {...props} isOpen={isVisible} />
     </Portal>
   );
 }

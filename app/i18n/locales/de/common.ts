@@ -25,7 +25,7 @@ export const common: typeof en.common = {
   today: 'Heute',
   fromTo: '{{from}} bis {{to}}',
   discardQuestion: 'Schließen und deine Eingabe verwerfen?',
-  keepEditing: 'Weiterschreiben',
+  keepEditing: 'Weitermachen',
   discard: 'Verwerfen',
   mapFailed: 'Die Karte konnte nicht angezeigt werden.',
   elevation: {

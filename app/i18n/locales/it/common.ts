@@ -25,7 +25,7 @@ export const common: typeof en.common = {
   today: 'Oggi',
   fromTo: 'Da {{from}} a {{to}}',
   discardQuestion: 'Chiudere e perdere ciò che hai scritto?',
-  keepEditing: 'Continua a scrivere',
+  keepEditing: 'Continua',
   discard: 'Scarta',
   mapFailed: 'Impossibile mostrare la mappa.',
   elevation: {
