@@ -62,7 +62,7 @@ function Builder({ editor, title }: { editor: RouteEditor; title: string }) {
           actions={
             hasStages && (
               <IconButton
-                icon="document-attach"
+                icon="folder-open"
                 label={t('gpx.import')}
                 onPress={gpxImport.startImport}
               />

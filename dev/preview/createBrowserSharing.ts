@@ -24,7 +24,7 @@ export function createBrowserSharing() {
       downloadFile(URL.createObjectURL(new Blob([text], { type: mimeType })), fileName);
       return Promise.resolve();
     },
-    captureView: (view) => captureRef(view, { format: 'png', result: 'data-uri' }),
+    captureView: (viewRef) => captureRef(viewRef, { format: 'png', result: 'data-uri' }),
   };
   return { ...sharing, sharedTexts };
 }

@@ -32,13 +32,13 @@ function StartControls({ builder, onImport }: BuilderPanelProps) {
       <Column gap="none">
         {' '}
         <ListRow
-          icon="hand-left"
+          icon="location"
           title={t(hasStart ? 'hint.next' : 'hint.start')}
           subtitle={t('hint.straightLines')}
         />
         <ListRow icon="flag" tone="info" title={t('hint.stages')} />
       </Column>
-      <Button variant="tonal" icon="document-attach" label={t('gpx.import')} onPress={onImport} />
+      <Button variant="tonal" icon="folder-open" label={t('gpx.import')} onPress={onImport} />
     </>
   );
 }

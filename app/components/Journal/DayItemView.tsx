@@ -13,12 +13,14 @@ import { StageLogItem } from './StageLogItem';
 
 export interface DayItemContext {
   walk: Walk;
+  latestStageLogId: string | undefined;
   onEditOvernightStop: (stageLogId: string) => void;
 }
 
 export function DayItemView({
   item,
   walk,
+  latestStageLogId,
   onEditOvernightStop,
 }: DayItemContext & { item: DayItem }) {
   const { t } = useTranslation('journal');
@@ -28,7 +30,13 @@ export function DayItemView({
 
   switch (item.type) {
     case 'stageLog':
-      return <StageLogItem stageLog={item.stageLog} onEditOvernightStop={onEditOvernightStop} />;
+      return (
+        <StageLogItem
+          stageLog={item.stageLog}
+          isLatest={item.stageLog.id === latestStageLogId}
+          onEditOvernightStop={onEditOvernightStop}
+        />
+      );
     case 'openStage':
       return (
         <ListRow

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { getLocalDate, listJournalRows, type WalkJournal } from '@vieira/core';
+import { maxBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
@@ -39,6 +40,7 @@ export function DayList({ journal }: { journal: WalkJournal }) {
   const contentStyle = useScreenContentStyle();
   const today = getLocalDate(useNow());
   const rows = useMemo(() => listJournalRows(journal, today), [journal, today]);
+  const latestStageLogId = maxBy(journal.stageLogs, ({ endedAt }) => endedAt)?.id;
   const isRestoring = useIsRestoring('stageLogs');
   const [stopSheet, setStopSheet] = useState({ isOpen: false, stageLogId: '' });
   const editedLog = useRecord('stageLogs', stopSheet.stageLogId);
@@ -55,6 +57,7 @@ export function DayList({ journal }: { journal: WalkJournal }) {
           <JournalRowView
             row={item}
             today={today}
+            latestStageLogId={latestStageLogId}
             walk={journal.walk}
             onEditOvernightStop={(stageLogId) => setStopSheet({ isOpen: true, stageLogId })}
           />

@@ -10,10 +10,11 @@ import { TrackPreview } from './TrackPreview';
 
 interface StageLogItemProps {
   stageLog: StageLog;
+  isLatest: boolean;
   onEditOvernightStop: (stageLogId: string) => void;
 }
 
-export function StageLogItem({ stageLog, onEditOvernightStop }: StageLogItemProps) {
+export function StageLogItem({ stageLog, isLatest, onEditOvernightStop }: StageLogItemProps) {
   const { t } = useTranslation(['journal', 'common']);
   const { formatKm, formatDuration, formatMeters } = useFormatter();
   const navigation = useNavigation();
@@ -39,7 +40,8 @@ export function StageLogItem({ stageLog, onEditOvernightStop }: StageLogItemProp
         </AppText>
         <Icon name="pencil" size={16} color="textMuted" />
       </Touchable>
-      <HealthStatus key={id} stageLog={stageLog} />
+      {/* Earlier stages offer the retry when opened, so that one refusal does not fill the list. */}
+      {(stageLog.healthSaved || isLatest) && <HealthStatus key={id} stageLog={stageLog} />}
     </View>
   );
 }

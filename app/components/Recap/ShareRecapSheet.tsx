@@ -12,8 +12,7 @@ export function ShareRecapSheet({ isOpen, onClose, ...cardProps }: SheetControl 
   const { sharing } = useServices();
   const cardRef = useRef<View>(null);
   const imageShare = useAsyncAction(async () => {
-    if (!cardRef.current) return;
-    await sharing.shareFile(await sharing.captureView(cardRef.current), 'image/png');
+    await sharing.shareFile(await sharing.captureView(cardRef), 'image/png');
   });
 
   return (

@@ -11,6 +11,7 @@ import { createWalk } from '../../../test/utils/journalFixtures';
 import { startRuntime, startSession } from '../../../test/utils/startRuntime';
 import { findRoute } from '../session/findRoute';
 import type { Session } from '../session/Session';
+import { signOut } from '../session/sessionLifecycle';
 import { getRestoreStore } from '../sync/pullRecords';
 import { deleteCustomRoute, saveCustomRoute } from './customRoutes';
 import { openRouteEditor } from './openRouteEditor';
@@ -96,6 +97,13 @@ describe('the editor', () => {
     guestRuntime.stopRuntime();
     const { runtime } = await startSession(services);
     expect((await openRouteEditor(runtime)).store.getState().draft).toEqual(createDraft(5));
+  });
+
+  it("hides an account's draft after sign-out", async () => {
+    const session = await startSession(services);
+    (await openRouteEditor(session.runtime)).editDraft(() => createDraft(5));
+    await signOut(session);
+    expect((await openRouteEditor(session.runtime)).store.getState().draft).toBe(EMPTY_ROUTE_DRAFT);
   });
 
   it('undoes one edit at a time', async () => {

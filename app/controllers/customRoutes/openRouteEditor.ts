@@ -1,12 +1,8 @@
-import {
-  createDraftFromRoute,
-  EMPTY_ROUTE_DRAFT,
-  routeDraftSchema,
-  type RouteDraft,
-} from '@vieira/core';
+import { createDraftFromRoute, EMPTY_ROUTE_DRAFT, type RouteDraft } from '@vieira/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Runtime } from '../runtime/Runtime';
 import { runInBackground } from '../runtime/toasts';
+import { createDraftStorage } from './createDraftStorage';
 
 const MAX_UNDO_COUNT = 100;
 
@@ -26,34 +22,23 @@ export interface RouteEditor {
   removeStoredDraft: () => Promise<void>;
 }
 
-/**
- * Opens the stored draft of a saved route, or of a new route without `routeId`. A new route's
- * draft belongs to the phone, so that a guest keeps it after signing in.
- */
+/** Opens the stored draft of a saved route, or of a new route without `routeId`. */
 export async function openRouteEditor(runtime: Runtime, routeId?: string): Promise<RouteEditor> {
   const { session } = runtime.sessionStore.getState();
   const savedRoute = session?.records.routes.getRecord(routeId ?? '');
-  const storage = session && savedRoute ? session.storage : runtime.storage;
-  const key = `routeDrafts/${savedRoute?.id ?? 'new'}`;
   const baseDraft = savedRoute ? createDraftFromRoute(savedRoute) : EMPTY_ROUTE_DRAFT;
-  const storedDraft = await storage.readValue(key, routeDraftSchema);
-  const store = createStore<RouteEditorState>(() => ({
-    draft: storedDraft ?? baseDraft,
-    history: [],
-  }));
-  const removeStoredDraft = () => storage.removeValue(key);
+  const { readDraft, writeDraft, removeDraft } = createDraftStorage(runtime, baseDraft.routeId);
+  const initialDraft = (await readDraft()) ?? baseDraft;
+  const store = createStore<RouteEditorState>(() => ({ draft: initialDraft, history: [] }));
 
   store.subscribe(({ draft }) =>
-    runInBackground(
-      runtime,
-      draft === baseDraft ? removeStoredDraft() : storage.writeValue(key, draft),
-    ),
+    runInBackground(runtime, draft === baseDraft ? removeDraft() : writeDraft(draft)),
   );
 
   return {
     store,
     baseDraft,
-    removeStoredDraft,
+    removeStoredDraft: removeDraft,
     editDraft(edit) {
       const { draft, history } = store.getState();
       const nextDraft = edit(draft);

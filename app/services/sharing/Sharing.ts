@@ -1,3 +1,4 @@
+import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
 export type SharedFileType = 'image/jpeg' | 'image/png' | 'application/gpx+xml';
@@ -15,5 +16,5 @@ export interface Sharing {
   shareFile: (uri: string, mimeType: SharedFileType) => Promise<void>;
   shareTextFile: (file: TextFile) => Promise<void>;
   /** Draws a mounted view with `collapsable={false}` to a temporary PNG and returns its URI. */
-  captureView: (view: View) => Promise<string>;
+  captureView: (viewRef: RefObject<View | null>) => Promise<string>;
 }

@@ -35,9 +35,9 @@ export function createExpoSharing(): Sharing {
     },
     shareFile,
     shareTextFile: async (file) => shareFile(writeCacheFile(file), file.mimeType),
-    async captureView(view) {
+    async captureView(viewRef) {
       // On iOS the result is a path without a scheme.
-      const path = await captureRef(view, { format: 'png', result: 'tmpfile' });
+      const path = await captureRef(viewRef, { format: 'png', result: 'tmpfile' });
       return path.startsWith('/') ? `file://${path}` : path;
     },
   };

@@ -9,7 +9,12 @@ import {
 } from '../../../../test/utils/customRouteFixtures';
 import { MAX_LOCATION_NAME_LENGTH } from '../walk';
 import { MAX_CUSTOM_STAGE_COUNT } from './customRoute';
-import { buildCustomRouteFields, buildDraftLine, listDraftStages } from './draftStages';
+import {
+  buildCustomRouteFields,
+  buildDraftLine,
+  listDraftSegments,
+  listDraftStages,
+} from './draftStages';
 import {
   addDraftWaypoint,
   endDraftStage,
@@ -99,5 +104,16 @@ describe('createDraftFromRoute', () => {
   it('refers to the saved route', () => {
     const route = createSavedRoute(drawnDraft);
     expect(createDraftFromRoute(route).routeId).toBe(route.id);
+  });
+});
+
+describe('listDraftSegments', () => {
+  it('joins connected stages', () => {
+    expect(listDraftSegments(drawStages(2)).map((segment) => segment.length)).toEqual([3]);
+  });
+
+  it('draws no line across a gap between imported segments', () => {
+    const segments = [1, 5].map((eastKm) => [createGpxPoint(eastKm), createGpxPoint(eastKm + 1)]);
+    expect(listDraftSegments(importGpx(createGpxFile(segments)))).toHaveLength(2);
   });
 });

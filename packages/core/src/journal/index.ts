@@ -3,4 +3,4 @@ export * from './journalEntry';
 export * from './journalRows';
 export * from './trackSketch';
 export * from './walkSummary';
-export type { JournalDay, WalkJournal } from './journalDays';
+export type { WalkJournal } from './journalDays';

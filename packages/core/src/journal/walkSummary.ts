@@ -1,8 +1,6 @@
 import { maxBy, orderBy, sumBy } from 'es-toolkit';
-import { getDayNumber, sumWalkedKm, type StageLog, type Walk } from '../walk';
+import { getDayNumber, isAtDestination, sumWalkedKm, type StageLog, type Walk } from '../walk';
 
-/** A stage that ends within this distance of the walk's destination has reached it. */
-const ARRIVAL_TOLERANCE_KM = 0.5;
 const STATUS_ORDER: readonly Walk['status'][] = ['active', 'paused', 'planned', 'finished'];
 
 export interface WalkSummary {
@@ -29,7 +27,7 @@ function getOutcome(
 ): Pick<WalkSummary, 'outcome' | 'reachedName'> {
   const lastLog = maxBy(stageLogs, ({ endedAt }) => endedAt);
   if (!lastLog) return { outcome: 'unrecorded', reachedName: walk.startName };
-  return stageLogs.some(({ endKm }) => endKm >= walk.endKm - ARRIVAL_TOLERANCE_KM)
+  return stageLogs.some(({ endKm }) => isAtDestination(walk, endKm))
     ? { outcome: 'reached', reachedName: walk.endName }
     : { outcome: 'partial', reachedName: lastLog.endName };
 }
