@@ -82,3 +82,8 @@ export function SubmitButton({ submission, ...buttonProps }: SubmitButtonProps) 
     </>
   );
 }
+
+export function BackToSignInButton({ onPress }: Pick<ButtonProps, 'onPress'>) {
+  const { t } = useTranslation('auth');
+  return <Button variant="text" label={t('signIn.link')} onPress={onPress} />;
+}

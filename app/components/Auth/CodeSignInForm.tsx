@@ -1,38 +1,26 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { emailSchema, type SignInGrant } from '@vieira/core';
+import type { SignInGrant } from '@vieira/core';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
 import {
   redeemSignInCode,
   requestSignInCode,
   signInWithGrant,
 } from '../../controllers/profile/codeSignIn';
-import { useAuthAction } from '../../hooks/auth/useAuthAction';
+import { useEmailForm } from '../../hooks/auth/useEmailForm';
 import { useRuntime } from '../../hooks/useRuntime';
-import { Button, Card } from '../Common';
-import { EmailField, SubmitButton } from './AuthFields';
+import { Card } from '../Common';
+import { BackToSignInButton, EmailField, SubmitButton } from './AuthFields';
 import type { AuthFormProps } from './authMode';
 import { CodeEntryForm } from './CodeEntryForm';
 import { NewAccountForm, RevokedAccessForm } from './GrantForms';
 
-const formSchema = z.object({ email: emailSchema });
-
 export function CodeSignInForm({ initialEmail, onModeChange }: AuthFormProps) {
   const { t } = useTranslation('auth');
   const runtime = useRuntime();
-  const [recipient, setRecipient] = useState<string | null>(null);
   const [grant, setGrant] = useState<SignInGrant | null>(null);
-  const { control, handleSubmit, getValues } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { email: initialEmail },
-  });
-  const codeRequest = useAuthAction(
-    handleSubmit(async ({ email }) => {
-      await requestSignInCode(runtime, email);
-      setRecipient(email);
-    }),
+  const { control, getValues, recipient, submission } = useEmailForm(
+    initialEmail,
+    requestSignInCode,
   );
 
   async function submitCode(email: string, code: string): Promise<void> {
@@ -49,8 +37,8 @@ export function CodeSignInForm({ initialEmail, onModeChange }: AuthFormProps) {
       <Card>
         {recipient === null ? (
           <>
-            <EmailField control={control} name="email" onSubmitEditing={codeRequest.run} />
-            <SubmitButton label={t('code.send')} submission={codeRequest} />
+            <EmailField control={control} name="email" onSubmitEditing={submission.run} />
+            <SubmitButton label={t('code.send')} submission={submission} />
           </>
         ) : (
           <CodeEntryForm
@@ -60,11 +48,7 @@ export function CodeSignInForm({ initialEmail, onModeChange }: AuthFormProps) {
           />
         )}
       </Card>
-      <Button
-        variant="text"
-        label={t('signIn.link')}
-        onPress={() => onModeChange('signIn', getValues('email'))}
-      />
+      <BackToSignInButton onPress={() => onModeChange('signIn', getValues('email'))} />
     </>
   );
 }

@@ -6,8 +6,14 @@ import * as z from 'zod';
 import { createAccount } from '../../controllers/session/passwordSignIn';
 import { useAuthAction } from '../../hooks/auth/useAuthAction';
 import { useRuntime } from '../../hooks/useRuntime';
-import { Button, Card } from '../Common';
-import { DisplayNameField, EmailField, PasswordField, SubmitButton } from './AuthFields';
+import { Card } from '../Common';
+import {
+  BackToSignInButton,
+  DisplayNameField,
+  EmailField,
+  PasswordField,
+  SubmitButton,
+} from './AuthFields';
 import type { AuthFormProps } from './authMode';
 import { LegalConsent } from './LegalConsent';
 
@@ -35,11 +41,7 @@ export function SignUpForm({ initialEmail, onModeChange }: AuthFormProps) {
         <SubmitButton label={t('signUp.action')} submission={submission} />
         <LegalConsent />
       </Card>
-      <Button
-        variant="text"
-        label={t('signIn.link')}
-        onPress={() => onModeChange('signIn', getValues('email'))}
-      />
+      <BackToSignInButton onPress={() => onModeChange('signIn', getValues('email'))} />
     </>
   );
 }

@@ -15,7 +15,7 @@ function getRevocationReference(firestore: Firestore, userId: string): DocumentR
 
 /** Ends every session. The document covers the hour for which issued ID tokens stay valid. */
 export async function revokeSessions(
-  { auth, clock, firestore }: FunctionServices,
+  { auth, clock, firestore }: Pick<FunctionServices, 'auth' | 'clock' | 'firestore'>,
   userId: string,
 ): Promise<void> {
   const now = clock.getTime();
