@@ -40,7 +40,7 @@ test('acceptance 2: a downloaded region shows map tiles and the route line offli
 
   await expect(findText(page, 'Camino Primitivo')).toBeVisible();
   await waitUntilMapIdle(page);
-  await expect(findMap(page)).toHaveAttribute('data-map-basemap', 'true');
+  await expect(findMap(page)).toHaveAttribute('data-map-basemap', 'full');
   await expect(findMap(page)).toHaveAttribute('data-map-line-count', '1');
 });
 
@@ -52,7 +52,7 @@ test('without a download, the map shows only the route line offline', async ({ o
 
   await expect(findText(page, /map is not downloaded/)).toBeVisible();
   await waitUntilMapIdle(page);
-  await expect(findMap(page)).toHaveAttribute('data-map-basemap', 'false');
+  await expect(findMap(page)).toHaveAttribute('data-map-basemap', 'none');
   await expect(findMap(page)).toHaveAttribute('data-map-line-count', '1');
 });
 

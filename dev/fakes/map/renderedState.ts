@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit';
+import type { Feature, Position } from 'geojson';
 import type { Map as MapLibreMap } from 'maplibre-gl';
 
 import { pointFeatureSchema } from '../../../app/services/map/overlayFeatures';
@@ -36,17 +37,31 @@ function listRenderedPoints(map: MapLibreMap, sourceIds: OverlaySourceId[]): Ren
   return uniqBy(points, ({ id }) => id);
 }
 
-function isBasemapVisible(map: MapLibreMap): boolean {
-  const center = map.project(map.getCenter());
-  const isMasked = map.queryRenderedFeatures(center, { layers: [OFFLINE_MASK_ID] }).length > 0;
-  return map.isSourceLoaded('terrain') && !isMasked;
+function listLineVertices({ geometry }: Feature): Position[] {
+  if (geometry.type === 'LineString') return geometry.coordinates;
+  return geometry.type === 'MultiLineString' ? geometry.coordinates.flat() : [];
+}
+
+/** Samples the basemap under the visible vertices of the lines, or at the centre without any. */
+function getBasemapCoverage(map: MapLibreMap): 'full' | 'partial' | 'none' {
+  const vertices = queryOverlays(map, ['lines'])
+    .flatMap(listLineVertices)
+    .map(([lng = 0, lat = 0]) => ({ lng, lat }))
+    .filter((vertex) => map.getBounds().contains(vertex));
+  const samples = vertices.length > 0 ? vertices : [map.getCenter()];
+  const maskedCount = samples.filter(
+    (sample) =>
+      map.queryRenderedFeatures(map.project(sample), { layers: [OFFLINE_MASK_ID] }).length > 0,
+  ).length;
+  if (!map.isSourceLoaded('terrain') || maskedCount === samples.length) return 'none';
+  return maskedCount === 0 ? 'full' : 'partial';
 }
 
 /** Returns the `data-*` attributes through which end-to-end tests read the canvas. */
 export function readRenderedState(map: MapLibreMap): DOMStringMap {
   const lineIds = queryOverlays(map, ['lines']).map(({ properties }) => String(properties.lineId));
   return {
-    mapBasemap: String(isBasemapVisible(map)),
+    mapBasemap: getBasemapCoverage(map),
     mapLineCount: String(new Set(lineIds).size),
     mapPins: JSON.stringify(listRenderedPoints(map, ['pins', 'highlightedPins'])),
     mapMarkers: JSON.stringify(listRenderedPoints(map, ['markers'])),
