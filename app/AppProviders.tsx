@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import {
   DarkTheme,
   DefaultTheme,
@@ -9,7 +8,7 @@ import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { EmptyState, ErrorBoundary, ToastHost } from './components/Common';
+import { EmptyState, ErrorBoundary, SheetProvider, ToastHost } from './components/Common';
 import type { Theme } from './constants/theme';
 import type { Runtime } from './controllers/runtime/Runtime';
 import { RuntimeContext } from './hooks/useRuntime';
@@ -45,7 +44,7 @@ export function AppProviders({ runtime, initialState, children }: AppProvidersPr
           <SafeAreaProvider>
             <ErrorBoundary renderFallback={renderCrash}>
               <NavigationContainer theme={createNavigationTheme(theme)} initialState={initialState}>
-                <PortalProvider>{children}</PortalProvider>
+                <SheetProvider>{children}</SheetProvider>
               </NavigationContainer>
             </ErrorBoundary>
             <ToastHost />

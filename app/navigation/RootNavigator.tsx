@@ -53,7 +53,8 @@ function TabNavigator() {
 export function RootNavigator() {
   useNotificationTaps();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    // The full-screen back gesture of iOS 26 would compete with maps and the photo pager.
+    <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
       <Stack.Screen name="StageDetail" component={StageDetailScreen} />

@@ -1,12 +1,15 @@
 import { GRADIENTS } from '@vieira/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
+
+/** Below this window height the illustration shrinks, so that the action stays in view. */
+const COMPACT_WINDOW_HEIGHT = 700;
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -28,9 +31,10 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
     <View style={styles.container}>
-      <View style={[styles.circle, styles.halo]}>
+      <View style={[styles.circle, styles.halo, isCompact && styles.compactHalo]}>
         <LinearGradient
           colors={GRADIENTS.primary}
           start={{ x: 0, y: 0 }}
@@ -72,6 +76,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
   halo: { width: 148, height: 148, marginBottom: SPACING.md, backgroundColor: colors.primaryTint },
+  compactHalo: { transform: [{ scale: 0.6 }], marginTop: -40, marginBottom: -30 },
   mainIcon: { width: 92, height: 92 },
   accent: {
     position: 'absolute',

@@ -1,12 +1,48 @@
-import { Portal } from '@gorhom/portal';
+import { Portal, PortalProvider } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useId, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { noop } from 'es-toolkit';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useReducer,
+  useState,
+  type ReactNode,
+} from 'react';
+import { Keyboard, Platform } from 'react-native';
+import { Column } from './Layout';
 import { SHEET_ANIMATION_MS, SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 export interface SheetControl {
   isOpen: boolean;
   onClose: () => void;
+}
+
+const ChangeSheetCountContext = createContext<(difference: number) => void>(noop);
+
+/** Mounts sheets above `children`, and hides `children` from TalkBack while a sheet is open. */
+export function SheetProvider({ children }: { children: ReactNode }) {
+  const [sheetCount, changeSheetCount] = useReducer(
+    (count: number, difference: number) => count + difference,
+    0,
+  );
+  return (
+    <ChangeSheetCountContext value={changeSheetCount}>
+      <PortalProvider>
+        <Column
+          fill
+          gap="none"
+          collapsable={false}
+          importantForAccessibility={
+            sheetCount > 0 && Platform.OS === 'android' ? 'no-hide-descendants' : 'auto'
+          }
+        >
+          {children}
+        </Column>
+      </PortalProvider>
+    </ChangeSheetCountContext>
+  );
 }
 
 /**
@@ -19,7 +55,14 @@ export function Sheet(props: SheetPanelProps) {
   // The portal host renders its children without keys, and would reuse another sheet's panel.
   const panelKey = useId();
   const [isMounted, setIsMounted] = useState(false);
+  const changeSheetCount = useContext(ChangeSheetCountContext);
   if (isVisible && !isMounted) setIsMounted(true);
+
+  useEffect(() => {
+    if (!isVisible) return;
+    changeSheetCount(1);
+    return () => changeSheetCount(-1);
+  }, [changeSheetCount, isVisible]);
 
   useEffect(() => {
     if (!isMounted) return;

@@ -33,8 +33,9 @@ export interface SheetPanelProps {
   children: ReactNode;
 }
 
+/** The library's own background has an untranslated accessibility label. */
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
-  return <View style={[style, useStyles().background]} />;
+  return <View style={style} />;
 }
 
 export function SheetPanel(props: SheetPanelProps) {
@@ -71,6 +72,7 @@ export function SheetPanel(props: SheetPanelProps) {
     <View
       role="dialog"
       aria-modal={isOpen}
+      accessibilityViewIsModal={isOpen}
       aria-hidden={!isOpen}
       aria-label={title}
       onAccessibilityEscape={requestClose}
@@ -95,6 +97,7 @@ export function SheetPanel(props: SheetPanelProps) {
         keyboardBlurBehavior="restore"
         handleComponent={null}
         backgroundComponent={SheetBackground}
+        backgroundStyle={styles.background}
         onClose={isOpen ? onClose : undefined}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">

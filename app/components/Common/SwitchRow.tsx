@@ -14,7 +14,7 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
       {...rowProps}
       action={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onValueChange}
           trackColor={{ true: colors.primary, false: colors.textMuted }}
