@@ -1,4 +1,5 @@
 import { HOUR_MS, type FollowLink, type Walk } from '@vieira/core';
+import * as z from 'zod';
 import { createRecordDocument } from '../../functions/src/common/documents';
 import { createToken, hashText } from '../../functions/src/common/tokens';
 import { getFunctionsUrl } from '../addresses';
@@ -43,7 +44,8 @@ export async function seedInvite(
   };
   const document = { ...createRecordDocument(invite), tokenHash: hashText(token) };
   await firestore.collection('followInvites').doc(invite.id).set(document);
-  return { invite, token, url: `${getFunctionsUrl(process.env.DEV_PUBLIC_HOST)}/follow/${token}` };
+  const host = z.string().optional().parse(process.env.DEV_PUBLIC_HOST);
+  return { invite, token, url: `${getFunctionsUrl(host)}/follow/${token}` };
 }
 
 /** Seeds three followers and their messages, the newest unread. Returns a working link. */

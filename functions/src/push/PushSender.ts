@@ -7,7 +7,7 @@ export interface PushMessage {
 }
 
 /** `tokenExpired` is final: the token will never accept a push again. */
-export type PushOutcome = 'sent' | 'tokenExpired';
+type PushOutcome = 'sent' | 'tokenExpired';
 
 export interface PushSender {
   /** Rejects on every failure that is not final. */

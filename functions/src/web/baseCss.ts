@@ -52,7 +52,7 @@ a { color: var(--primary-text); }
 
 .brand { display: inline-flex; align-items: center; gap: 8px; color: var(--text); font-size: 1.125rem; font-weight: 700; }
 .brand svg { width: 32px; height: 32px; padding: 6px; border-radius: 10px; background: var(--gradient); fill: var(--on-primary); }
-.page-footer { display: grid; justify-items: center; gap: 8px; padding: 32px 8px 24px; text-align: center; }
+.page-footer { display: grid; justify-items: center; gap: 8px; padding: 32px 0 24px; text-align: center; }
 .languages { display: flex; flex-wrap: wrap; justify-content: center; }
 .languages a { padding: 12px 10px; border-radius: 22px; color: var(--text-muted); font-size: 0.875rem; text-decoration: none; }
 .languages a[aria-current="true"] { background: var(--primary-tint); color: var(--primary-text); font-weight: 700; }

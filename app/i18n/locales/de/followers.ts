@@ -16,7 +16,7 @@ export const followers: typeof en.followers = {
   summary: {
     followers_one: '{{count}} Person kann dir folgen',
     followers_other: '{{count}} Personen können dir folgen',
-    open: 'Jeder Link ist privat, und du kannst ihn jederzeit widerrufen.',
+    open: 'Jeder Link ist privat, und du kannst ihn widerrufen.',
     finished:
       'Deine Wanderung ist beendet. Die Links zeigen sie weiter, nehmen aber keine Nachrichten mehr an.',
   },
@@ -35,7 +35,7 @@ export const followers: typeof en.followers = {
     action: 'Jemanden einladen',
     subtitle: 'Ein Link pro Person',
     label: 'Für wen ist der Link?',
-    placeholder: 'Mama',
+    placeholder: 'Zum Beispiel Mama',
     hint: 'Nur du siehst diesen Namen.',
     submit: 'Link erstellen',
   },

@@ -14,7 +14,7 @@ export const followers = {
   summary: {
     followers_one: '{{count}} person can follow you',
     followers_other: '{{count}} people can follow you',
-    open: 'Each has a private link that you can revoke at any time.',
+    open: 'Each has a private link that you can revoke.',
     finished: 'Your walk is finished. Links still show it, but take no new messages.',
   },
   invite: {
@@ -32,7 +32,7 @@ export const followers = {
     action: 'Invite someone',
     subtitle: 'One link for each person',
     label: 'Who is it for?',
-    placeholder: 'Mum',
+    placeholder: 'For example, Mum',
     hint: 'Only you see this name.',
     submit: 'Create link',
   },

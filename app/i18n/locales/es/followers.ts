@@ -16,7 +16,7 @@ export const followers: typeof en.followers = {
   summary: {
     followers_one: '{{count}} persona puede seguirte',
     followers_other: '{{count}} personas pueden seguirte',
-    open: 'Cada enlace es privado y puedes revocarlo cuando quieras.',
+    open: 'Cada enlace es privado y puedes revocarlo.',
     finished:
       'Tu camino ha terminado. Los enlaces aún lo muestran, pero no admiten mensajes nuevos.',
   },
@@ -35,7 +35,7 @@ export const followers: typeof en.followers = {
     action: 'Invitar a alguien',
     subtitle: 'Un enlace para cada persona',
     label: '¿Para quién es?',
-    placeholder: 'Mamá',
+    placeholder: 'Por ejemplo, Mamá',
     hint: 'Solo tú ves este nombre.',
     submit: 'Crear enlace',
   },

@@ -16,7 +16,7 @@ export const followers: typeof en.followers = {
   summary: {
     followers_one: '{{count}} persona può seguirti',
     followers_other: '{{count}} persone possono seguirti',
-    open: 'Ogni link è privato e puoi revocarlo quando vuoi.',
+    open: 'Ogni link è privato e puoi revocarlo.',
     finished:
       'Il tuo cammino è concluso. I link lo mostrano ancora, ma non accettano nuovi messaggi.',
   },
@@ -35,7 +35,7 @@ export const followers: typeof en.followers = {
     action: 'Invita qualcuno',
     subtitle: 'Un link per ogni persona',
     label: 'Per chi è?',
-    placeholder: 'Mamma',
+    placeholder: 'Per esempio, Mamma',
     hint: 'Solo tu vedi questo nome.',
     submit: 'Crea link',
   },

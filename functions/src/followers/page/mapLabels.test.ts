@@ -23,3 +23,11 @@ it('shifts a label at the edge into the view box', () => {
   const [label] = placeLabels([{ text: 'Santiago de Compostela', point: [5, 200] }], 1);
   expect(label?.offset[0]).toBeGreaterThan(60);
 });
+
+it('puts a label beside a line that runs north to south', () => {
+  const [label] = placeLabels([{ text: 'Tui', point: [300, 200] }], 1, [
+    [300, 180],
+    [300, 220],
+  ]);
+  expect(label?.offset[1]).toBe(0);
+});

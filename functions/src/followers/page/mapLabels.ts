@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, minBy } from 'es-toolkit';
 import { MAP_HEIGHT, MAP_WIDTH, type MapPoint } from './mapViewport';
 
 /** In marker units, which CSS scales to about one pixel. */
@@ -16,7 +16,7 @@ export interface LabelRequest {
   point: MapPoint;
 }
 
-export interface PlacedLabel extends LabelRequest {
+interface PlacedLabel extends LabelRequest {
   /** From `point` to the centre of the text, in marker units. */
   offset: MapPoint;
 }
@@ -41,12 +41,33 @@ function truncateLabel(text: string): string {
   return `${characters.slice(0, MAX_LABEL_LENGTH - 1).join('')}…`;
 }
 
+/** Returns the boxes above, below, right and left of `point` that fit the view box's width. */
+function listCandidateBoxes(text: string, [x, y]: MapPoint, scale: number): Box[] {
+  const width = (text.length * CHARACTER_WIDTH + 2 * EDGE_MARGIN) * scale;
+  const clampX = (value: number) => clamp(value, width / 2, MAP_WIDTH - width / 2);
+  const sideOffset = width / 2 + MARKER_SIZE * scale;
+  return [
+    { x: clampX(x), y: y - LABEL_OFFSET * scale },
+    { x: clampX(x), y: y + LABEL_OFFSET * scale },
+    { x: x + sideOffset, y },
+    { x: x - sideOffset, y },
+  ]
+    .filter((center) => center.x === clampX(center.x))
+    .map((center) => ({ ...center, width, height: LABEL_HEIGHT * scale }));
+}
+
 /**
- * Puts each label above or below its point, in order of priority, for markers drawn at `scale`.
- * A label is dropped if it repeats or crowds another, or if both positions overlap a label or a
- * marker. The first label may overlap markers.
+ * Puts each label, in order of priority, where it covers the fewest `linePoints`, for markers drawn
+ * at `scale`. A label is dropped if it repeats or crowds another, or if every position overlaps a
+ * label or a marker. The first label may overlap markers.
  */
-export function placeLabels(requests: readonly LabelRequest[], scale: number): PlacedLabel[] {
+export function placeLabels(
+  requests: readonly LabelRequest[],
+  scale: number,
+  linePoints: readonly MapPoint[] = [],
+): PlacedLabel[] {
+  const countCoveredPoints = (box: Box) =>
+    linePoints.filter(([x, y]) => isOverlapping(box, { x, y, width: 0, height: 0 })).length;
   const markerSize = MARKER_SIZE * scale;
   const occupiedBoxes: Box[] = requests.map(({ point: [x, y] }) => ({
     x,
@@ -67,14 +88,11 @@ export function placeLabels(requests: readonly LabelRequest[], scale: number): P
     );
     if (!isVisible || isRedundant) continue;
 
-    const width = (text.length * CHARACTER_WIDTH + 2 * EDGE_MARGIN) * scale;
-    const x = clamp(pointX, width / 2, MAP_WIDTH - width / 2);
-    const box = [-LABEL_OFFSET, LABEL_OFFSET]
-      .map((offsetY) => ({ x, y: pointY + offsetY * scale, width, height: LABEL_HEIGHT * scale }))
-      .find(
-        (candidate) =>
-          labels.length === 0 || !occupiedBoxes.some((other) => isOverlapping(candidate, other)),
-      );
+    const freeBoxes = listCandidateBoxes(text, request.point, scale).filter(
+      (candidate) =>
+        labels.length === 0 || !occupiedBoxes.some((other) => isOverlapping(candidate, other)),
+    );
+    const box = minBy(freeBoxes, countCoveredPoints);
     if (!box) continue;
     occupiedBoxes.push(box);
     labels.push({

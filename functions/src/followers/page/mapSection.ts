@@ -1,4 +1,5 @@
 import { getCoordinates, getPointAtKm, roundSharedKm, sliceLine, type Village } from '@vieira/core';
+import { range } from 'es-toolkit';
 import { html } from 'hono/html';
 import { renderBrand, type Markup } from '../../web/page';
 import type { WalkContent } from '../fetchWalkContent';
@@ -20,6 +21,8 @@ const VIEW_BOX = `0 0 ${MAP_WIDTH} ${MAP_HEIGHT}`;
 const DETAIL_RADIUS_KM = { framed: 14, drawn: 60 };
 /** In the overview of a longer walk, full-size markers would hide the line. */
 const SMALL_MARKER_THRESHOLD_KM = 300;
+/** Labels avoid this many evenly spaced points of the line. */
+const LINE_SAMPLE_COUNT = 600;
 
 function renderMarker([x, y]: MapPoint, className: string, content: Markup): Markup {
   return html`<g transform="translate(${x} ${y})"
@@ -35,9 +38,9 @@ function renderPlacePin(viewport: MapViewport, { name, type, lon, lat }: SharedP
 }
 
 /** Renders one set of labels for each marker scale. CSS shows the set that fits the map's width. */
-function renderLabels(requests: LabelRequest[]): Markup[] {
+function renderLabels(requests: LabelRequest[], linePoints: MapPoint[]): Markup[] {
   return Object.entries(MARKER_SCALES).flatMap(([name, scale]) =>
-    placeLabels(requests, scale).map(({ point, offset: [x, y], text }) =>
+    placeLabels(requests, scale, linePoints).map(({ point, offset: [x, y], text }) =>
       renderMarker(point, `label-${name}`, html`<text x="${x}" y="${y}">${text}</text>`),
     ),
   );
@@ -45,10 +48,13 @@ function renderLabels(requests: LabelRequest[]): Markup[] {
 
 function renderMarkers(viewport: MapViewport, content: WalkContent, villages: Village[]): Markup[] {
   const { walk, route, position, stages, places, status } = content;
-  const locateLabel = (text: string, km: number) => ({
-    text,
-    point: viewport.projectPoint(getCoordinates(getPointAtKm(route.line, roundSharedKm(km)))),
-  });
+  const projectKm = (km: number) =>
+    viewport.projectPoint(getCoordinates(getPointAtKm(route.line, km)));
+  const locateLabel = (text: string, km: number) => ({ text, point: projectKm(roundSharedKm(km)) });
+  const sampleStepKm = (walk.endKm - walk.startKm) / LINE_SAMPLE_COUNT;
+  const linePoints = range(LINE_SAMPLE_COUNT).map((index) =>
+    projectKm(walk.startKm + index * sampleStepKm),
+  );
   const walker = locateLabel(position.villageName, position.kmAlong);
   const stops = [
     locateLabel(walk.endName, walk.endKm),
@@ -66,7 +72,7 @@ function renderMarkers(viewport: MapViewport, content: WalkContent, villages: Vi
     ),
     ...places.map((place) => renderPlacePin(viewport, place)),
     ...(isOnRoute ? [renderMarker(walker.point, `walker ${status}`, walkerDot)] : []),
-    ...renderLabels([walker, ...stops, ...villageLabels]),
+    ...renderLabels([walker, ...stops, ...villageLabels], linePoints),
   ];
 }
 
