@@ -51,7 +51,7 @@ async function openTrail() {
       services.clock.advanceTime(durationMs);
       services.device.setForeground(true);
     });
-  return { ...context, advanceTime };
+  return { ...context, walk, advanceTime };
 }
 
 async function submitPost(text: string) {
@@ -63,6 +63,15 @@ async function submitPost(text: string) {
 }
 
 describe('people', () => {
+  it.each([
+    ['on a custom route', { routeId: 'custom' }, 'A path of your own'],
+    ['without a position', { progress: null }, 'Waiting for your position'],
+  ])('explains why a walk %s has no list', async (_name, changes, expectedTitle) => {
+    const { session, walk } = await openTrail();
+    await applyChange(() => session.records.walks.updateRecord(walk.id, changes));
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
   it('removes an entry that expires while the screen is open', async () => {
     const { advanceTime } = await openTrail();
     await advanceTime(719 * MINUTE_MS);

@@ -13,7 +13,7 @@ import {
 import { setUserBlocked } from '../../functions/src/connections/setUserBlocked';
 import type { AdminClients } from './seedRecords';
 
-export interface SeedMessage {
+interface SeedMessage {
   sender: Person;
   text: string;
   ageMinutes: number;

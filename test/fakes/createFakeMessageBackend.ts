@@ -17,7 +17,7 @@ interface ServerState {
   messages: Message[];
 }
 
-export interface FakeMessageBackend extends MessageBackend {
+interface FakeMessageBackend extends MessageBackend {
   store: StoreApi<ServerState>;
 }
 

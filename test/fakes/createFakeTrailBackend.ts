@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PostQuery, PresenceQuery, TrailBackend } from '../../app/services/trail/TrailBackend';
 import { createFakeListWatcher } from './createFakeListWatcher';
 
-export interface FakeTrailBackend extends TrailBackend {
+interface FakeTrailBackend extends TrailBackend {
   store: StoreApi<{ people: Presence[]; posts: BulletinPost[] }>;
   countListeners: () => number;
 }
