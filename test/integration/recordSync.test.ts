@@ -53,3 +53,20 @@ it('does not revive a walk that another phone deleted', async () => {
 
   expect(await fetchDocument(`walks/${walk.id}`)).toMatchObject({ deleted: true });
 });
+
+it('uploads a stage that was recorded after another phone finished its walk', async () => {
+  const { session, services } = await startEmulatorSession(account);
+  const { walk, stageLogs } = await addWalk(session, { walkedStageCount: 1 });
+  await session.queue.flushOperations();
+  services.connectivity.setOnline(false);
+  await admin.firestore.doc(`walks/${walk.id}`).update({ status: 'finished' });
+  await session.records.walks.updateRecord(walk.id, { status: 'paused' });
+  const id = services.createId();
+  for (const stageLog of stageLogs)
+    await session.records.stageLogs.createRecord({ ...stageLog, id });
+
+  services.connectivity.setOnline(true);
+  await session.queue.flushOperations();
+
+  expect(await fetchDocument(`stageLogs/${id}`)).toMatchObject({ walkId: walk.id });
+});

@@ -1,9 +1,12 @@
 import {
   getFailureKind,
   OWNED_COLLECTIONS,
+  walkSchema,
   type OwnedCollection,
   type OwnedRecord,
+  type Walk,
 } from '@vieira/core';
+import { pick } from 'es-toolkit';
 import * as z from 'zod';
 import type { Session } from '../session/Session';
 import type { SyncQueue } from './createSyncQueue';
@@ -23,6 +26,13 @@ function getParent(record: OwnedRecord): [collection: OwnedCollection, id: strin
 async function pullRecord(session: Session, collection: OwnedCollection, id: string) {
   const remoteRecord = await session.services.recordBackend.fetchRecord(collection, id);
   if (remoteRecord) await session.records[collection].mergeRemoteRecords([remoteRecord]);
+  return remoteRecord;
+}
+
+/** The server never reopens a finished walk, even for a copy with a higher `updatedAt`. */
+function applyRemoteFinish({ records }: Session, finishedWalk: Walk): Promise<void> {
+  const changes = pick(finishedWalk, ['status', 'finishedAt', 'finishDate', 'openStage']);
+  return records.walks.updateRecord(finishedWalk.id, changes);
 }
 
 /** Returns true if another phone's edit or deletion explains why the server refused `record`. */
@@ -31,7 +41,11 @@ async function resolveConflict(
   collection: OwnedCollection,
   record: OwnedRecord,
 ): Promise<boolean> {
-  await pullRecord(session, collection, record.id);
+  const remoteRecord = await pullRecord(session, collection, record.id);
+  if (collection === 'walks') {
+    const remoteWalk = walkSchema.safeParse(remoteRecord?.data).data;
+    if (remoteWalk?.status === 'finished') await applyRemoteFinish(session, remoteWalk);
+  }
   if (session.records[collection].getRecord(record.id) !== record) return true;
   const parent = getParent(record);
   if (parent?.[0] !== 'walks') return false;
