@@ -1,3 +1,4 @@
+import { AppError } from '@vieira/core';
 import { noop } from 'es-toolkit';
 import { createTestServices } from '../../../test/utils/createTestServices';
 import { flushPromises } from '../../../test/utils/flushPromises';
@@ -33,6 +34,19 @@ it('sends unsynced work when its account signs in again', async () => {
   const { services, session, walk } = await startOfflineSession();
   await signOut(session);
   services.connectivity.setOnline(true);
+  await startSession(services);
+  await flushPromises();
+  expect(services.recordBackend.listRecords('walks')).toMatchObject([{ id: walk.id }]);
+});
+
+it('sends the work that a revoked session was denied when its account signs in again', async () => {
+  const services = createTestServices();
+  const denial = new AppError('denied', 'Session revoked');
+  jest.spyOn(services.recordBackend, 'writeRecord').mockRejectedValueOnce(denial);
+  const session = await startSession(services);
+  const { walk } = await addWalk(session, { status: 'planned' });
+  await flushPromises();
+  await signOut(session);
   await startSession(services);
   await flushPromises();
   expect(services.recordBackend.listRecords('walks')).toMatchObject([{ id: walk.id }]);

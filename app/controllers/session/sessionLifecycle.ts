@@ -14,6 +14,13 @@ const ACCOUNT_KEY = 'account';
 const SIGN_OUT_TIMEOUT_MS = 8 * SECOND_MS;
 const accountSchema = z.object({ userId: z.string(), email: z.string() });
 
+/** The server denies every request of a revoked session, which marks its operations as failed. */
+async function retryFailedOperations({ queue }: Session): Promise<void> {
+  for (const { key, hasFailed } of queue.store.getState().operations.values()) {
+    if (hasFailed) await queue.retryOperation(key);
+  }
+}
+
 /**
  * Opens the session of a newly authenticated account. On failure the app stays a guest.
  * `displayName` is used only if the account has no user document yet.
@@ -35,6 +42,7 @@ export async function completeSignIn(
     await writeStoredUser(getUserStorage(runtime, account.userId), user);
     await runtime.storage.writeValue(ACCOUNT_KEY, account);
     const session = await openSession(runtime, account, user);
+    runInBackground(runtime, retryFailedOperations(session));
     if (user.language !== language) {
       runInBackground(runtime, updateUserSettings(session, { language }));
     }
