@@ -21,7 +21,7 @@ const shortJournal = createJournal({
 });
 
 const convertToRemote = (records: readonly { id: string }[]) =>
-  records.map((data) => ({ id: data.id, data }));
+  records.map((data) => ({ id: data.id, data, syncedAt: 1 }));
 const pressButton = (name: string | RegExp) =>
   userEvent.press(screen.getByRole('button', { name }));
 

@@ -47,6 +47,14 @@ describe('a new entry', () => {
     expect((await openNewEntry()).isRestored).toBe(false);
   });
 
+  it('does not restore the leftover draft of a deleted entry', async () => {
+    const draft = await openNewEntry();
+    await draft.saveEntry(CONTENT);
+    await draft.deleteEntry();
+    await draft.storeDraft(CONTENT);
+    expect((await openNewEntry()).isRestored).toBe(false);
+  });
+
   it('keeps its draft when the save fails', async () => {
     const draft = await openNewEntry();
     await draft.storeDraft(CONTENT);
@@ -82,9 +90,9 @@ describe('a saved entry', () => {
     expect(listEntryTexts()).toEqual([]);
   });
 
-  it('is saved as a new entry if another phone deleted it during the edit', async () => {
+  it('is saved as a new entry if it was deleted during the edit', async () => {
     const draft = await openSavedEntry();
-    await session.records.journalEntries.mergeRemoteRecords([{ id: entry.id, data: null }]);
+    await session.records.journalEntries.deleteRecords([entry.id]);
     await draft.saveEntry(CONTENT);
     expect(listEntryTexts()).toEqual([CONTENT.text]);
   });

@@ -47,7 +47,9 @@ export async function openEntryDraft(
 
   const storedDraft = await storage.readValue(key, storedDraftSchema);
   // The app may have been killed between creating an entry and removing its draft.
-  const isAlreadySaved = !entry && entries.getRecord(storedDraft?.id ?? '') !== null;
+  const draftId = storedDraft?.id ?? '';
+  const isAlreadySaved =
+    entryId === undefined && (entries.getRecord(draftId) !== null || entries.isDeleted(draftId));
   const restoredDraft = isAlreadySaved ? null : storedDraft;
   const id = entryId ?? restoredDraft?.id ?? services.createId();
   const discardDraft = () => storage.removeValue(key);

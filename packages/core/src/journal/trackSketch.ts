@@ -4,7 +4,7 @@ import { getBounds, RADIANS_PER_DEGREE, type Coordinates } from '../geometry';
 /** About 100 m. It keeps the scale finite for a track that stays at one point. */
 const MIN_SPAN_DEGREES = 0.001;
 
-export type SketchPoint = [x: number, y: number];
+type SketchPoint = [x: number, y: number];
 
 /** Keeps about `pointCount` evenly spaced points, and the ends of every segment. */
 export function downsampleSegments(
