@@ -76,6 +76,25 @@ describe('invites', () => {
     expect(await services.push.getPermission()).toBe('granted');
   });
 
+  it('asks for notification permission on a new phone with restored invites', async () => {
+    const { services, addInvite, renderFollowers } = await startPhone();
+    await addInvite();
+    await renderFollowers();
+    await submitInviteForm('Dad');
+    expect(await services.push.getPermission()).toBe('granted');
+  });
+
+  it('offers notifications above the messages of a followed walk', async () => {
+    const { services, session, walk, addInvite } = await startPhone();
+    await addInvite();
+    await renderWithProviders(session.runtime, 'WalkJournal', {
+      walkId: walk.id,
+      section: 'messages',
+    });
+    await pressButton('Turn on notifications');
+    expect(await services.push.getPermission()).toBe('granted');
+  });
+
   it('repeats the same request after a timeout', async () => {
     const { handleRequest, renderFollowers } = await startPhone();
     handleRequest.mockImplementationOnce(() => {

@@ -32,11 +32,25 @@ describe('content', () => {
     ['Europe/Madrid', '11 May, 14:20 (local time)'],
     ['Not/AZone', '11 May, 12:20 UTC'],
   ])('gives the time of the last news for time zone %s', async (timeZone, expected) => {
-    const progress = { kmAlong: 700, recordedAt: Date.parse('2020-05-11T12:20Z') };
+    const progress = {
+      kmAlong: 700,
+      recordedAt: Date.parse('2020-05-11T12:20Z'),
+      isOffRoute: false,
+    };
     const { fetchText } = await createFollowHarness({
       getWalkChanges: () => ({ timeZone, progress }),
     });
     expect(await fetchText()).toContain(`No news since ${expected}`);
+  });
+
+  it('names no current village for a walker who is off the route', async () => {
+    const { fetchText } = await createFollowHarness({
+      getWalkChanges: () => ({
+        progress: { kmAlong: 700, recordedAt: Date.now(), isOffRoute: true },
+        openStage: { id: 'open', date: TODAY, km: 10 },
+      }),
+    });
+    expect(await fetchText()).toContain('<h1>Anna is walking off the main route</h1>');
   });
 
   it('shows a walk on a custom route', async () => {
@@ -161,7 +175,7 @@ describe('version', () => {
   }
 
   beforeEach(async () => {
-    const progress = { kmAlong: 700, recordedAt: Date.now() };
+    const progress = { kmAlong: 700, recordedAt: Date.now(), isOffRoute: false };
     harness = await createFollowHarness({ getWalkChanges: () => ({ progress }) });
     await seedPhotoRecords(harness.services, harness.walk, TODAY, 1, { id: 'older' });
     await seedPhotoRecords(harness.services, harness.walk, TODAY, 1);

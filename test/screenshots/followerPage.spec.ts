@@ -23,7 +23,11 @@ const DESKTOP_VARIANTS = [
 
 function advanceWalk(km: number, ageMs: number) {
   return (walk: Walk): Partial<Walk> => ({
-    progress: { kmAlong: (walk.progress?.kmAlong ?? 0) + km, recordedAt: Date.now() - ageMs },
+    progress: {
+      kmAlong: (walk.progress?.kmAlong ?? 0) + km,
+      recordedAt: Date.now() - ageMs,
+      isOffRoute: false,
+    },
     openStage: km > 0 ? { id: 'open-stage', date: getLocalDate(Date.now()), km: km + 0.3 } : null,
   });
 }

@@ -20,16 +20,16 @@ import {
   useScreenContentStyle,
 } from '../Common';
 import { EncouragementCard } from './EncouragementCard';
+import { NotificationNotice } from './NotificationNotice';
 
 interface EncouragementListProps {
   walkId: string;
   highlightedId?: string;
 }
 
-function EmptyMessages({ walkId }: { walkId: string }) {
+function EmptyMessages({ walkId, isFinished }: { walkId: string; isFinished: boolean }) {
   const { t } = useTranslation('followers');
   const navigation = useNavigation();
-  const isFinished = useRecord('walks', walkId)?.status === 'finished';
   const onPress = () => navigation.navigate('Followers', { walkId });
   return (
     <ScreenScroll>
@@ -78,6 +78,10 @@ export function EncouragementList({ walkId, highlightedId }: EncouragementListPr
     highlightedId !== undefined &&
     highlightedIndex === -1 &&
     !session?.records.encouragements.isDeleted(highlightedId);
+  const isFinished = useRecord('walks', walkId)?.status === 'finished';
+  const hasFollowers = useWalkRecords('followInvites', walkId).some(
+    ({ status }) => status === 'active',
+  );
   const isLoading = useIsRestoring('encouragements') || isHighlightPending;
 
   useEffect(() => {
@@ -102,8 +106,9 @@ export function EncouragementList({ walkId, highlightedId }: EncouragementListPr
 
   return (
     <>
+      {session && hasFollowers && !isFinished && <NotificationNotice session={session} isBanner />}
       {encouragements.length === 0 && !isLoading ? (
-        <EmptyMessages walkId={walkId} />
+        <EmptyMessages walkId={walkId} isFinished={isFinished} />
       ) : (
         <FlashList
           ref={listRef}

@@ -9,7 +9,13 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { Notice } from '../Common';
 
 /** Shows only while notifications are not permitted. */
-export function NotificationNotice({ session }: { session: Session }) {
+export function NotificationNotice({
+  session,
+  isBanner,
+}: {
+  session: Session;
+  isBanner?: boolean;
+}) {
   const { t } = useTranslation(['followers', 'common']);
   const { permission } = useStore(getPushPermissionStore(session.runtime));
   const isDenied = permission === 'denied';
@@ -20,6 +26,7 @@ export function NotificationNotice({ session }: { session: Session }) {
   if (permission === null || permission === 'granted') return null;
   return (
     <Notice
+      isBanner={isBanner}
       icon="notifications-off"
       title={t('notifications.title')}
       message={t('notifications.message')}

@@ -1,13 +1,17 @@
 import {
   AppError,
   issueFollowLinkCallable,
+  SECOND_MS,
   type FollowInvite,
   type FollowLink,
   type FollowLinkRequest,
 } from '@vieira/core';
 import type { Session } from '../session/Session';
+import type { SyncQueue } from '../sync/createSyncQueue';
 import type { SyncOperation } from '../sync/syncOperation';
 import { getRecordKey } from '../sync/uploadRecord';
+
+const WALK_UPLOAD_TIMEOUT_MS = 15 * SECOND_MS;
 
 export type InviteState = 'active' | 'revocationPending' | 'revocationFailed' | 'revoked';
 
@@ -22,6 +26,27 @@ export function getInviteState(
   return operation.hasFailed ? 'revocationFailed' : 'revocationPending';
 }
 
+/** Resolves after the timeout too: the server refuses a link for a walk that it does not have. */
+function waitForWalkUpload(queue: SyncQueue, walkId: string): Promise<void> {
+  const isUploadPending = () =>
+    queue.store.getState().operations.get(getRecordKey('walks', walkId))?.hasFailed === false;
+  if (!isUploadPending()) return Promise.resolve();
+
+  return new Promise((resolve) => {
+    const timer = setTimeout(stopWaiting, WALK_UPLOAD_TIMEOUT_MS);
+    const unsubscribe = queue.store.subscribe(() => {
+      if (!isUploadPending()) stopWaiting();
+    });
+    function stopWaiting(): void {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve();
+    }
+    // Not awaited, because a flush also waits for every photo upload.
+    void queue.flushOperationsNow();
+  });
+}
+
 /** Creates an invite, or replaces the link of an existing one. The link is not stored. */
 export async function issueFollowLink(
   { runtime, services, records, queue }: Session,
@@ -30,8 +55,7 @@ export async function issueFollowLink(
   if (!runtime.deviceStore.getState().isOnline) {
     throw new AppError('offline', `Cannot issue a link for invite "${id}" while offline`);
   }
-  const isWalkQueued = queue.store.getState().operations.has(getRecordKey('walks', walkId));
-  if (isWalkQueued) await queue.flushOperationsNow();
+  await waitForWalkUpload(queue, walkId);
 
   const request = { id, walkId, label };
   const link = await services.functionClient.callFunction(issueFollowLinkCallable, request);

@@ -13,7 +13,7 @@ import { runInBackground } from '../../controllers/runtime/toasts';
 import type { Session } from '../../controllers/session/Session';
 import { useAsyncAction } from '../useAsyncAction';
 
-/** Creates an invite and asks for notification permission with the user's first one. */
+/** Creates an invite and, if this phone has not answered yet, asks for notification permission. */
 export function useFollowLinkIssuer(session: Session, onIssued: (link: FollowLink) => void) {
   const { t } = useTranslation(['followers', 'common']);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -21,10 +21,8 @@ export function useFollowLinkIssuer(session: Session, onIssued: (link: FollowLin
   const action = useAsyncAction(
     async (request: FollowLinkRequest) => {
       setErrorMessage(null);
-      const invites = session.records.followInvites.listRecords();
-      const isFirstInvite = invites.every(({ id }) => id === request.id);
       onIssued(await issueFollowLink(session, request));
-      if (isFirstInvite) runInBackground(session.runtime, requestPushPermission(session));
+      runInBackground(session.runtime, requestPushPermission(session));
     },
     (error) => {
       const reason = getRefusalReason(error, FOLLOW_LINK_REFUSAL_REASONS);

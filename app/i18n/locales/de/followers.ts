@@ -4,7 +4,7 @@ export const followers: typeof en.followers = {
   notifications: {
     channel: 'Nachrichten',
     title: 'Mitteilungen sind aus',
-    message: 'Nachrichten kommen weiter in dein Tagebuch, aber dein Handy meldet sie nicht.',
+    message: 'Nachrichten kommen weiter an, aber dein Handy meldet sie nicht.',
     enable: 'Mitteilungen einschalten',
   },
   title: 'Begleiter',

@@ -2,7 +2,7 @@ export const followers = {
   notifications: {
     channel: 'Messages',
     title: 'Notifications are off',
-    message: 'Messages still arrive in your journal, but your phone will not tell you.',
+    message: 'Messages still arrive, but your phone will not tell you.',
     enable: 'Turn on notifications',
   },
   title: 'Followers',

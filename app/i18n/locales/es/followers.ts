@@ -4,7 +4,7 @@ export const followers: typeof en.followers = {
   notifications: {
     channel: 'Mensajes',
     title: 'Las notificaciones están desactivadas',
-    message: 'Los mensajes siguen llegando a tu diario, pero el móvil no te avisará.',
+    message: 'Los mensajes siguen llegando, pero el móvil no te avisará.',
     enable: 'Activar notificaciones',
   },
   title: 'Seguidores',

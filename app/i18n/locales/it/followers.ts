@@ -4,7 +4,7 @@ export const followers: typeof en.followers = {
   notifications: {
     channel: 'Messaggi',
     title: 'Le notifiche sono disattivate',
-    message: 'I messaggi arrivano comunque nel diario, ma il telefono non ti avviserà.',
+    message: 'I messaggi arrivano comunque, ma il telefono non ti avviserà.',
     enable: 'Attiva le notifiche',
   },
   title: 'Chi ti segue',

@@ -118,16 +118,19 @@ function renderProgressCard(view: PageView, content: WalkContent): Markup {
 export function renderStatusSection(view: PageView, content: WalkContent): Markup {
   const { status, walkerName, position, route } = content;
   const { icon, tone } = STATUS_PILLS[status];
-  const { label, formatHeadline } = view.strings.statuses[status];
+  const { statuses, offRoute } = view.strings;
+  const isOffRoute = status === 'walking' && content.walk.progress?.isOffRoute === true;
+  const { formatHeadline } = isOffRoute ? offRoute : statuses[status];
   return html`<section id="status" class="stack" data-live>
     <header class="headline">
-      <span class="pill ${tone}">${renderIcon(icon)} ${label}</span>
+      <span class="pill ${tone}">${renderIcon(icon)} ${statuses[status].label}</span>
       <h1>${formatHeadline(walkerName, position.villageName)}</h1>
       <p class="muted">
         ${route.name[view.language]} ·
         <span id="age">${formatPositionAge(view.language, content)}</span>
       </p>
     </header>
+    ${isOffRoute && html`<p class="notice info">${offRoute.formatNote(position.villageName)}</p>`}
     ${status === 'noNews' && renderNoNewsNotice(view, content)} ${renderProgressCard(view, content)}
   </section>`;
 }

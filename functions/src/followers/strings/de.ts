@@ -51,6 +51,10 @@ export const de: FollowerStrings = {
     formatSince: (time) => `Nichts Neues seit ${time} (Ortszeit).`,
     note: 'Das kommt oft vor: Lange Abschnitte haben keinen Empfang, und viele Pilger schalten ihr Handy aus, um Akku zu sparen.',
   },
+  offRoute: {
+    formatHeadline: (name) => `${name} wandert abseits der Hauptroute`,
+    formatNote: (village) => `Die Karte zeigt den letzten Punkt auf der Route, bei ${village}.`,
+  },
   totals: {
     walked: 'Gewandert',
     remaining: 'Bis zum Ziel',

@@ -51,6 +51,10 @@ export const en = {
     formatSince: (time: string) => `No news since ${time} (local time).`,
     note: 'That is common: long stretches have no signal, and many pilgrims switch their phone off to save battery.',
   },
+  offRoute: {
+    formatHeadline: (name: string) => `${name} is walking off the main route`,
+    formatNote: (village: string) => `The map shows the last point on the route, near ${village}.`,
+  },
   totals: {
     walked: 'Walked',
     remaining: 'To go',

@@ -52,6 +52,10 @@ export const es: FollowerStrings = {
     formatSince: (time) => `Sin noticias desde el ${time} (hora local).`,
     note: 'Es habitual: hay tramos largos sin cobertura y muchos peregrinos apagan el móvil para ahorrar batería.',
   },
+  offRoute: {
+    formatHeadline: (name) => `${name} camina fuera de la ruta principal`,
+    formatNote: (village) => `El mapa muestra su último punto en la ruta, cerca de ${village}.`,
+  },
   totals: {
     walked: 'Recorridos',
     remaining: 'Faltan',

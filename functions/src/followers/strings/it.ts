@@ -51,6 +51,10 @@ export const it: FollowerStrings = {
     formatSince: (time) => `Ultime notizie: ${time} (ora locale).`,
     note: 'Capita spesso: lunghi tratti sono senza campo e molti pellegrini spengono il telefono per risparmiare batteria.',
   },
+  offRoute: {
+    formatHeadline: (name) => `${name} cammina fuori dal percorso principale`,
+    formatNote: (village) => `La mappa mostra l’ultimo punto sul percorso, vicino a ${village}.`,
+  },
   totals: {
     walked: 'Percorsi',
     remaining: 'Mancano',

@@ -17,7 +17,7 @@ const WALK: Walk = {
   finishedAt: null,
   finishDate: null,
   timeZone: 'UTC',
-  progress: { kmAlong: 5, recordedAt: 0 },
+  progress: { kmAlong: 5, recordedAt: 0, isOffRoute: false },
   openStage: { id: 'stage', date: '1970-01-01', km: 5 },
 };
 const { walking: WALKING_MS, arrived: ARRIVED_MS } = NO_NEWS_THRESHOLDS_MS;
