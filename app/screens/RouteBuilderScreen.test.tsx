@@ -1,6 +1,8 @@
 import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 import { addDraftWaypoint, EMPTY_ROUTE_DRAFT } from '@vieira/core';
 import { noop } from 'es-toolkit';
+import { Children } from 'react';
+import { AccessibilityInfo, View, type ViewProps } from 'react-native';
 import { createTestServices, type TestServices } from '../../test/utils/createTestServices';
 import {
   createGpxFile,
@@ -82,6 +84,19 @@ describe('a new route', () => {
   it('shows progress while a file is read', async () => {
     await importFile(new Promise(noop));
     expect(screen.getByText('Reading your file…')).toBeOnTheScreen();
+  });
+
+  it('announces that a file is being read', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+    await importFile(new Promise(noop));
+    expect(announce).toHaveBeenCalledWith('Reading your file…');
+  });
+
+  it('renders no string outside a Text, which a phone rejects', () => {
+    const children = screen
+      .UNSAFE_getAllByType(View)
+      .flatMap(({ props }: { props: ViewProps }) => Children.toArray(props.children));
+    expect(children.filter((child) => typeof child === 'string')).toEqual([]);
   });
 
   it('names the cause of a refusal and keeps the draft', async () => {

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { MAX_ENTRY_LENGTH, type WalkJournal } from '@vieira/core';
 import { createTestServices } from '../../test/utils/createTestServices';
 import {
@@ -55,6 +55,44 @@ it('opens the messages for an encouragementId', async () => {
     { encouragementId: encouragement.id },
   );
   expect(screen.getByRole('tab', { name: 'Messages' })).toBeSelected();
+});
+
+it('marks a message read after it has been visible among the days', async () => {
+  const encouragement = { ...createEncouragement(0), readAt: null };
+  const { records } = await openJournal({ ...shortJournal, encouragements: [encouragement] });
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  await act(() => jest.advanceTimersByTimeAsync(2500));
+  expect(records.encouragements.getRecord(encouragement.id)?.readAt).toBeGreaterThan(0);
+});
+
+it("opens a planned walk's unread messages from its card", async () => {
+  const walk = createWalk({ status: 'planned', startDate: null, startedAt: null });
+  await openJournal(
+    createJournal({ walk, encouragements: [{ ...createEncouragement(0), readAt: null }] }),
+    { section: 'photos' },
+  );
+  await pressButton('Back');
+  await userEvent.press(screen.getByRole('tab', { name: /^Journal/ }));
+  await pressButton(/1 new message/);
+  expect(screen.getByRole('tab', { name: /^Messages/ })).toBeSelected();
+});
+
+it('warns that follow links outlive a deletion made offline', async () => {
+  const { services, records } = await openJournal(shortJournal);
+  await act(async () => {
+    services.connectivity.setOnline(false);
+    await records.followInvites.createRecord({
+      id: 'invite-1',
+      walkId: shortJournal.walk.id,
+      label: 'Mum',
+      status: 'active',
+      createdAt: 0,
+      lastOpenedAt: null,
+    });
+  });
+  await pressButton('More options');
+  await pressButton('Delete walk');
+  expect(screen.getByText(/follow links keep working/)).toBeOnTheScreen();
 });
 
 it('exports the walk as a named GPX file', async () => {

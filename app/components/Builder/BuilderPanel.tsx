@@ -30,7 +30,6 @@ function StartControls({ builder, onImport }: BuilderPanelProps) {
   return (
     <>
       <Column gap="none">
-        {' '}
         <ListRow
           icon="location"
           title={t(hasStart ? 'hint.next' : 'hint.start')}

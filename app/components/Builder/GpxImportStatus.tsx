@@ -16,9 +16,7 @@ export function GpxImportStatus({ gpxImport }: { gpxImport: GpxImport }) {
       <View style={[StyleSheet.absoluteFill, styles.overlay]}>
         <Card>
           <ActivityIndicator aria-hidden size="large" color={colors.primary} />
-          <AppText variant="label" aria-live="polite">
-            {t('gpx.reading')}
-          </AppText>
+          <AppText variant="label">{t('gpx.reading')}</AppText>
         </Card>
       </View>
     );

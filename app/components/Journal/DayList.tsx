@@ -4,6 +4,7 @@ import { getLocalDate, listJournalRows, type WalkJournal } from '@vieira/core';
 import { maxBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMarkVisibleMessagesRead } from '../../hooks/journal/useMarkVisibleMessagesRead';
 import { useNow } from '../../hooks/useNow';
 import { useIsRestoring, useRecord } from '../../hooks/useRecords';
 import { Button, EmptyState, ScreenScroll, useScreenContentStyle } from '../Common';
@@ -41,6 +42,7 @@ export function DayList({ journal }: { journal: WalkJournal }) {
   const today = getLocalDate(useNow());
   const rows = useMemo(() => listJournalRows(journal, today), [journal, today]);
   const latestStageLogId = maxBy(journal.stageLogs, ({ endedAt }) => endedAt)?.id;
+  const viewabilityProps = useMarkVisibleMessagesRead();
   const isRestoring = useIsRestoring('stageLogs');
   const [stopSheet, setStopSheet] = useState({ isOpen: false, stageLogId: '' });
   const editedLog = useRecord('stageLogs', stopSheet.stageLogId);
@@ -50,6 +52,7 @@ export function DayList({ journal }: { journal: WalkJournal }) {
   return (
     <>
       <FlashList
+        {...viewabilityProps}
         data={rows}
         keyExtractor={({ key }) => key}
         getItemType={(row) => (row.type === 'dayItem' ? row.item.type : row.type)}

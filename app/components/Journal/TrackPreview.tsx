@@ -30,16 +30,18 @@ export function TrackPreview({ stageLog }: { stageLog: StageLog }) {
         <Path d={GRID_PATH} stroke={colors.success} strokeOpacity={0.1} />
       </Svg>
       <TrackSketch segments={segments} color={MAP_COLORS.walked} casingColor={MAP_COLORS.casing} />
-      <Pill tone="surface" icon="expand" label={t('days.map')} />
+      <View style={styles.badge}>
+        <Pill tone="surface" icon="expand" label={t('days.map')} />
+      </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  badge: { margin: SPACING.xs },
   preview: {
     height: HEIGHT,
     alignItems: 'flex-end',
-    padding: SPACING.xs,
     borderRadius: RADIUS.tile,
     backgroundColor: colors.successTint,
     overflow: 'hidden',

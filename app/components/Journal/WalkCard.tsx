@@ -27,13 +27,15 @@ export function WalkCard({ walk }: { walk: Walk }) {
   const unreadCount = useUnreadEncouragementCount(walk.id);
   const isPlanned = walk.status === 'planned';
 
+  function openWalk(): void {
+    const walkId = walk.id;
+    if (!isPlanned) navigation.navigate('WalkJournal', { walkId });
+    else if (unreadCount > 0) navigation.navigate('WalkJournal', { walkId, section: 'messages' });
+    else navigation.navigate('ActiveWalk', { walkId });
+  }
+
   return (
-    <Touchable
-      onPress={() =>
-        navigation.navigate(isPlanned ? 'ActiveWalk' : 'WalkJournal', { walkId: walk.id })
-      }
-      style={styles.card}
-    >
+    <Touchable onPress={openWalk} style={styles.card}>
       <WalkCover walk={walk} variant="card" />
       <Row wrap justify="space-between" style={styles.badges}>
         <Pill {...STATUS_PILLS[walk.status]} label={t(`status.${walk.status}`)} />

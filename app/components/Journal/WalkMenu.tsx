@@ -7,8 +7,10 @@ import { deleteWalk } from '../../controllers/journal/deleteWalk';
 import { exportWalk } from '../../controllers/journal/exportWalk';
 import type { Session } from '../../controllers/session/Session';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useWalkRecords } from '../../hooks/useRecords';
+import { useIsOnline } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
-import { ActionSheet, ConfirmSheet, IconButton, type SheetAction } from '../Common';
+import { ActionSheet, ConfirmSheet, IconButton, Notice, type SheetAction } from '../Common';
 
 interface WalkMenuProps {
   session: Session;
@@ -24,6 +26,10 @@ export function WalkMenu({ session, journal, title }: WalkMenuProps) {
   const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
   const gpxExport = useAsyncAction(() => exportWalk(session.services, title, journal));
   const { id: walkId, status, startName, endName } = journal.walk;
+  const isOnline = useIsOnline();
+  const hasActiveLinks = useWalkRecords('followInvites', walkId).some(
+    (invite) => invite.status === 'active',
+  );
 
   async function confirmDeletion(): Promise<void> {
     await deleteWalk(session, walkId);
@@ -82,7 +88,11 @@ export function WalkMenu({ session, journal, title }: WalkMenuProps) {
         confirmLabel={t('menu.delete')}
         confirmIcon="trash"
         onConfirm={confirmDeletion}
-      />
+      >
+        {hasActiveLinks && !isOnline && (
+          <Notice tone="warning" icon="cloud-offline" message={t('menu.linksPending')} />
+        )}
+      </ConfirmSheet>
     </>
   );
 }

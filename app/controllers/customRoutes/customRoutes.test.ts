@@ -43,15 +43,15 @@ describe('a saved route of 5 km', () => {
     expect(findRoute(session, routeId)?.totalKm).toBeCloseTo(8);
   });
 
-  it('is deleted', async () => {
-    await deleteCustomRoute(session, routeId);
-    expect(findRoute(session, routeId)).toBeNull();
-  });
-
-  it('is archived instead of deleted while the walks are being restored', async () => {
-    getRestoreStore(session).setState({ pendingCollections: ['walks'] });
+  it("is archived on deletion, so that another phone's walk keeps its line", async () => {
     await deleteCustomRoute(session, routeId);
     expect(session.records.routes.getRecord(routeId)?.isArchived).toBe(true);
+  });
+
+  it('is not edited in place while the walks are being restored', async () => {
+    getRestoreStore(session).setState({ pendingCollections: ['walks'] });
+    await saveDraft(createDraft(8, routeId));
+    expect(findRoute(session, routeId)?.totalKm).toBeCloseTo(5);
   });
 
   it('is saved as a new route if it was deleted during the edit', async () => {

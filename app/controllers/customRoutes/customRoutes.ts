@@ -39,10 +39,7 @@ export async function saveCustomRoute(
   return id;
 }
 
-/** Removes a route from the list. A route in use is archived, so that its walks keep their line. */
-export function deleteCustomRoute(session: Session, routeId: string): Promise<void> {
-  const { routes } = session.records;
-  return isRouteInUse(session, routeId)
-    ? routes.updateRecord(routeId, { isArchived: true })
-    : routes.deleteRecords([routeId]);
+/** Archives a route, because another phone may have a walk on it that is not uploaded yet. */
+export function deleteCustomRoute({ records }: Session, routeId: string): Promise<void> {
+  return records.routes.updateRecord(routeId, { isArchived: true });
 }

@@ -8,6 +8,7 @@ import {
 } from '@vieira/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { pickGpxDraft } from '../../controllers/customRoutes/pickGpxDraft';
 import { useAsyncAction } from '../useAsyncAction';
 import { useServices } from '../useRuntime';
@@ -22,7 +23,10 @@ export function useGpxImport(onImported: (draft: RouteDraft) => void) {
   const [status, setStatus] = useState<ImportStatus>('idle');
   const { run } = useAsyncAction(
     async () => {
-      const draft = await pickGpxDraft(services, () => setStatus('reading'));
+      const draft = await pickGpxDraft(services, () => {
+        setStatus('reading');
+        AccessibilityInfo.announceForAccessibility(t('gpx.reading'));
+      });
       setStatus('idle');
       if (draft) onImported(draft);
     },

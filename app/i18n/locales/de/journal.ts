@@ -78,6 +78,8 @@ export const journal: typeof en.journal = {
     deleteMessage:
       'Etappen, Einträge, Fotos, Stempel, Orte und Grüße werden auf all deinen Handys gelöscht, und die Links deiner Begleiter funktionieren nicht mehr. Das lässt sich nicht rückgängig machen.',
     deleted: 'Wanderung gelöscht',
+    linksPending:
+      'Du hast keinen Empfang. Die Links funktionieren weiter, bis dieses Handy wieder online ist.',
   },
   entry: {
     newTitle: 'Neuer Eintrag',

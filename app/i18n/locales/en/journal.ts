@@ -74,6 +74,8 @@ export const journal = {
     deleteMessage:
       'Its stages, entries, photos, stamps, places and messages are erased on all your phones, and its follow links stop working. This cannot be undone.',
     deleted: 'Walk deleted',
+    linksPending:
+      'You have no signal. The follow links keep working until this phone is online again.',
   },
   entry: {
     newTitle: 'New entry',

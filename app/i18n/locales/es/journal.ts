@@ -77,6 +77,8 @@ export const journal: typeof en.journal = {
     deleteMessage:
       'Sus etapas, notas, fotos, sellos, lugares y mensajes se borrarán de todos tus teléfonos y sus enlaces dejarán de funcionar. No se puede deshacer.',
     deleted: 'Camino eliminado',
+    linksPending:
+      'No tienes cobertura. Los enlaces seguirán funcionando hasta que este teléfono vuelva a conectarse.',
   },
   entry: {
     newTitle: 'Nueva nota',

@@ -76,6 +76,7 @@ export const journal: typeof en.journal = {
     deleteMessage:
       'Tappe, note, foto, timbri, luoghi e messaggi saranno cancellati da tutti i tuoi telefoni e i link smetteranno di funzionare. Non si può annullare.',
     deleted: 'Cammino eliminato',
+    linksPending: 'Non hai segnale. I link funzionano finché questo telefono non torna online.',
   },
   entry: {
     newTitle: 'Nuova nota',

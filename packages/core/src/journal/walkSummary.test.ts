@@ -18,6 +18,12 @@ it('counts the days of a finished walk up to its last stage, rest days included'
   expect(summarizeWalk(finishedWalk, stageLogs, TODAY).dayCount).toBe(3);
 });
 
+it('stops counting days while a walk is paused', () => {
+  expect(summarizeWalk(createWalk({ status: 'paused' }), [createStageLog(5)], TODAY).dayCount).toBe(
+    5,
+  );
+});
+
 it('reports the destination for a stage that ended 300 m from it', () => {
   const stageLogs = [createStageLog(1, { endKm: finishedWalk.endKm - 0.3 })];
   expect(summarizeWalk(finishedWalk, stageLogs, TODAY)).toMatchObject({

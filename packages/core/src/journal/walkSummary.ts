@@ -21,6 +21,12 @@ export function getWalkEndDate(walk: Walk, stageLogs: readonly StageLog[]): stri
   return maxBy(stageLogs, ({ endedAt }) => endedAt)?.date ?? walk.finishDate;
 }
 
+/** Returns the last day walked on a paused walk, or null if the walk is not paused. */
+function getPauseDate(walk: Walk, stageLogs: readonly StageLog[]): string | null {
+  if (walk.status !== 'paused') return null;
+  return walk.openStage?.date ?? maxBy(stageLogs, ({ endedAt }) => endedAt)?.date ?? walk.startDate;
+}
+
 function getOutcome(
   walk: Walk,
   stageLogs: readonly StageLog[],
@@ -42,7 +48,7 @@ export function summarizeWalk(
   return {
     km: sumWalkedKm(walk, stageLogs),
     ascentM: sumBy(stageLogs, ({ ascentM }) => ascentM),
-    dayCount: getDayNumber(walk, endDate ?? today) ?? 0,
+    dayCount: getDayNumber(walk, endDate ?? getPauseDate(walk, stageLogs) ?? today) ?? 0,
     endDate,
     ...getOutcome(walk, stageLogs),
   };
