@@ -131,7 +131,8 @@ service cloud.firestore {
         && hasValidSettings(request.resource.data)
         && isTime(request.resource.data.createdAt);
       allow update: if isCaller(userId) && isActiveAccount()
-        && changesOnly(['displayName', 'language', 'visibleOnTrail', 'activeWalkId'])
+        && changesOnly(['displayName', 'language', 'visibleOnTrail', 'activeWalkId', 'syncedAt'])
+        && request.resource.data.get('syncedAt', request.time) is timestamp
         && hasValidSettings(request.resource.data)
         && hasValidActiveWalk(
           request.resource.data.get('activeWalkId', null), resource.data.get('activeWalkId', null));
@@ -140,9 +141,10 @@ service cloud.firestore {
     match /walks/{walkId} {
       function isValidProgress(progress) {
         return progress == null || (
-          progress.keys().hasOnly(['kmAlong', 'recordedAt'])
+          progress.keys().hasOnly(['kmAlong', 'recordedAt', 'isOffRoute'])
           && isKm(progress.kmAlong) && progress.kmAlong * 2 == math.floor(progress.kmAlong * 2)
-          && isTime(progress.recordedAt));
+          && isTime(progress.recordedAt)
+          && progress.get('isOffRoute', false) is bool);
       }
 
       function isValidOpenStage(stage) {
@@ -373,7 +375,6 @@ service cloud.firestore {
 
     match /bulletinPosts/{postId} {
       allow list: if isValidSession() && isBoundedQuery() && isWalkingRoute(resource.data.routeId);
-      allow delete: if isValidSession() && (resource == null || isCaller(resource.data.authorId));
     }
 
     match /connections/{pairId} {

@@ -105,7 +105,9 @@ export function buildDemoWalk({
     finishedAt: status === 'finished' ? updatedAt : null,
     finishDate: status === 'finished' ? getLocalDate(updatedAt) : null,
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    progress: lastLog ? { kmAlong: roundSharedKm(lastLog.endKm), recordedAt: updatedAt } : null,
+    progress: lastLog
+      ? { kmAlong: roundSharedKm(lastLog.endKm), recordedAt: updatedAt, isOffRoute: false }
+      : null,
     openStage: null,
   };
   return { route, walk, stageLogs };

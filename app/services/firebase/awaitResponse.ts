@@ -13,6 +13,8 @@ const FAILURE_KINDS: Partial<Record<string, FailureKind>> = {
   internal: 'unavailable',
   unknown: 'unavailable',
   'internal-error': 'unavailable',
+  // A transaction that conflicts with another write.
+  'failed-precondition': 'unavailable',
   aborted: 'unavailable',
   cancelled: 'unavailable',
   'resource-exhausted': 'unavailable',

@@ -17,15 +17,23 @@ export function createFirestoreUserBackend({
       return userSchema.parse(snapshot.data() ?? initialFields);
     },
 
-    updateUser(userId, changes) {
-      const batch = lite.writeBatch(liteFirestore);
-      batch.update(lite.doc(liteFirestore, 'users', userId), changes);
-      // One batch, so that a hidden user is never left on the Trail.
-      if (changes.visibleOnTrail === false) {
-        batch.delete(lite.doc(liteFirestore, 'presence', userId));
-      }
-      return awaitResponse(batch.commit());
-    },
+    // The transaction fails if any later update changed `syncedAt`, so a request that timed out
+    // cannot arrive afterwards and make a hidden user visible.
+    updateUser: (userId, changes) =>
+      awaitResponse(
+        lite.runTransaction(
+          liteFirestore,
+          async (transaction) => {
+            const reference = lite.doc(liteFirestore, 'users', userId);
+            await awaitResponse(transaction.get(reference));
+            transaction.update(reference, { ...changes, syncedAt: lite.serverTimestamp() });
+            if (changes.visibleOnTrail === false) {
+              transaction.delete(lite.doc(liteFirestore, 'presence', userId));
+            }
+          },
+          { maxAttempts: 1 },
+        ),
+      ),
 
     watchUser: (userId, onData, onError) =>
       onSnapshot(
