@@ -1,3 +1,5 @@
+import { getRefusalReason } from '@vieira/core';
+import type { Account, AuthService } from '../../services/auth/AuthService';
 import { getLanguage } from '../runtime/language';
 import type { Runtime } from '../runtime/Runtime';
 import { completeSignIn } from './sessionLifecycle';
@@ -15,11 +17,30 @@ export async function signInWithPassword(
   await completeSignIn(runtime, await runtime.services.auth.signInWithPassword(email, password));
 }
 
+/** An earlier attempt may have created the account and then failed before its user document. */
+async function signUpOrSignIn(
+  auth: AuthService,
+  { email, password }: Credentials,
+): Promise<Account> {
+  try {
+    return await auth.signUp(email, password);
+  } catch (signUpError) {
+    if (!getRefusalReason(signUpError, ['emailInUse'])) throw signUpError;
+    return auth.signInWithPassword(email, password).catch(() => {
+      throw signUpError;
+    });
+  }
+}
+
 export async function createAccount(
   runtime: Runtime,
-  { email, password, displayName }: Credentials & { displayName: string },
+  { displayName, ...credentials }: Credentials & { displayName: string },
 ): Promise<void> {
-  await completeSignIn(runtime, await runtime.services.auth.signUp(email, password), displayName);
+  await completeSignIn(
+    runtime,
+    await signUpOrSignIn(runtime.services.auth, credentials),
+    displayName,
+  );
 }
 
 export function sendPasswordReset(runtime: Runtime, email: string): Promise<void> {
