@@ -7,6 +7,7 @@ import {
   createRefusal,
   formatConnectCode,
   MINUTE_MS,
+  POST_LIFETIME_MS,
   redeemConnectTokenCallable,
 } from '@vieira/core';
 import { noop, range } from 'es-toolkit';
@@ -36,7 +37,7 @@ async function openTrail() {
   const { services, session } = context;
   const { walk } = await addWalk(session, { walkedStageCount: 0 });
   await session.records.walks.updateRecord(walk.id, {
-    progress: { kmAlong: 100, recordedAt: Date.now() },
+    progress: { kmAlong: 100, recordedAt: Date.now(), isOffRoute: false },
   });
   await chooseTrailVisibility(session, true);
   const position = { routeId: 'frances', kmAlong: 102 };
@@ -63,6 +64,25 @@ async function submitPost(text: string) {
 }
 
 describe('people', () => {
+  it('renders a fix from the background only on the return to the foreground', async () => {
+    const { services, session, walk } = await openTrail();
+    await applyChange(() => services.device.setForeground(false));
+    await applyChange(() =>
+      session.positionStore.setState({
+        position: {
+          walkId: walk.id,
+          coordinates: [0, 0],
+          kmAlong: 102,
+          offsetM: 0,
+          recordedAt: Date.now(),
+        },
+      }),
+    );
+    expect(screen.queryByText('Near you')).toBeNull();
+    await applyChange(() => services.device.setForeground(true));
+    expect(screen.getByText('Near you')).toBeOnTheScreen();
+  });
+
   it.each([
     ['on a custom route', { routeId: 'custom' }, 'A path of your own'],
     ['without a position', { progress: null }, 'Waiting for your position'],
@@ -127,6 +147,15 @@ describe('people', () => {
 });
 
 describe('board', () => {
+  it('does not publish a post that was queued for 48 hours', async () => {
+    const { services, advanceTime } = await openTrail();
+    await applyChange(() => services.connectivity.setOnline(false));
+    await submitPost('Mud ahead');
+    await advanceTime(POST_LIFETIME_MS);
+    await applyChange(() => services.connectivity.setOnline(true));
+    expect(screen.getByText(/more than 48 hours ago/)).toBeOnTheScreen();
+  });
+
   it('keeps a post with an abusive word in the composer', async () => {
     await openTrail();
     await submitPost('What an asshole');
@@ -152,6 +181,18 @@ describe('board', () => {
 });
 
 describe('connecting', () => {
+  it.each([
+    ['menu of the day', /not a Vieira code/],
+    [formatConnectCode(TOKEN), /Both phones must be online/],
+  ])('explains an offline scan of "%s"', async (code, expectedMessage) => {
+    const { services } = await openTrail();
+    await applyChange(() => services.connectivity.setOnline(false));
+    await pressButton('Scan QR');
+    await pressButton('Open camera');
+    await applyChange(() => services.qrScanner.scanCode(code));
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
   it('redeems a code once although the camera repeats it', async () => {
     const { services } = await openTrail();
     const redeemToken = jest.fn(() => Promise.reject(createRefusal('tokenUsed', 'token is used')));
@@ -184,6 +225,19 @@ describe('connecting', () => {
 });
 
 describe('messages', () => {
+  it('opens the conversation from its notification', async () => {
+    const { services, pairId } = await openTrail();
+    await applyChange(() => services.push.emitTap({ pairId }));
+    expect(screen.getByText('Say hello to Giulia')).toBeOnTheScreen();
+  });
+
+  it('offers to turn notifications on above the conversations', async () => {
+    const { session } = await openTrail();
+    await selectTab(/Messages/);
+    const name = session.runtime.i18n.t('notifications.enable', { ns: 'followers' });
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
   it('marks a conversation read when it is opened', async () => {
     const { receiveMessage } = await openTrail();
     await selectTab(/Messages/);

@@ -92,7 +92,7 @@ export function TrailScreen({ navigation, route }: TrailScreenProps) {
       }
     >
       {section === 'messages' ? (
-        <ConversationList />
+        <ConversationList session={session} />
       ) : (
         <RouteSection session={session} location={location} section={section} />
       )}

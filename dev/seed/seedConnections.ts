@@ -39,6 +39,7 @@ export async function seedConnection(
       sentAt: Timestamp.fromMillis(sentAt),
     });
     connection.lastMessage = message;
+    connection.lastSentAt[sender.userId] = sentAt;
   }
   await batch.set(getConnectionReference(firestore, pairId), connection).commit();
   return connection;

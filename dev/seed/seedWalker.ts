@@ -15,7 +15,7 @@ export async function seedWalker(
     firstStageOrder: findStageAtKm(getCatalogRoute(routeId), kmAlong)?.order,
     walkedStageCount: 0,
   });
-  demoWalk.walk.progress = { kmAlong, recordedAt: Date.now() };
+  demoWalk.walk.progress = { kmAlong, recordedAt: Date.now(), isOffRoute: false };
   await seedWalk(clients, demoWalk);
   return { ...account, walkId: demoWalk.walk.id };
 }

@@ -40,10 +40,6 @@ export function createFakeTrailBackend(): FakeTrailBackend {
       store.setState({ people: listOthers(userId) });
       return Promise.resolve();
     },
-    deletePost(postId) {
-      store.setState(({ posts }) => ({ posts: posts.filter(({ id }) => id !== postId) }));
-      return Promise.resolve();
-    },
     watchPresence: createFakeListWatcher(
       store,
       ({ people }, query) => {

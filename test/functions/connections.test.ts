@@ -1,4 +1,9 @@
-import { CONNECT_TOKEN_LIFETIME_MS, type Person } from '@vieira/core';
+import {
+  CONNECT_TOKEN_LIFETIME_MS,
+  connectionSchema,
+  hasUnreadMessage,
+  type Person,
+} from '@vieira/core';
 import { seedBlock, seedConnection } from '../../dev/seed/seedConnections';
 import { seedAccount } from '../../dev/seed/seedRecords';
 import { seedEveryTrailCollection, seedPost } from '../../dev/seed/seedTrail';
@@ -88,6 +93,16 @@ describe('conversations', () => {
     expect(await services.pushSender.listPushes(pushToken)).toMatchObject([
       { title: 'Anna', body: 'Ciao', payload: { pairId } },
     ]);
+  });
+
+  it("keeps a message unread when the recipient's own message overtakes it", async () => {
+    const { pairId } = await seedConnection(services, [anna, bruno]);
+    const fields = { pairId, text: 'Hola' };
+    await announceMessage(services, { ...fields, id: 'own', senderId: anna.userId, sentAt: 2 });
+    await announceMessage(services, { ...fields, id: 'other', senderId: bruno.userId, sentAt: 1 });
+    const connection = connectionSchema.parse((await listDocuments('connections'))[0]);
+    expect(connection.lastMessage?.id).toBe('own');
+    expect(hasUnreadMessage(connection, anna.userId)).toBe(true);
   });
 
   it('stores the read time of members only', async () => {

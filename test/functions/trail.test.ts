@@ -98,6 +98,29 @@ describe('createPost', () => {
   });
 });
 
+describe('deletePost', () => {
+  it('erases the text', async () => {
+    const { functions, anna, listField } = await setUpPosts(1);
+    await callFunction(functions.deletePost, anna.userId, { id: 'post-0' });
+    expect(await listField('bulletinPosts', 'text')).toEqual([undefined]);
+  });
+
+  it('stops a delayed request from publishing the post', async () => {
+    const { functions, anna, createPost } = await setUpWalker();
+    await callFunction(functions.deletePost, anna.userId, { id: 'delayed' });
+    await expect(createPost({ id: 'delayed' })).rejects.toMatchObject({
+      details: { reason: 'invalidRequest' },
+    });
+  });
+
+  it("refuses another user's post", async () => {
+    const { functions } = await setUpPosts(1);
+    await expect(
+      callFunction(functions.deletePost, bruno.userId, { id: 'post-0' }),
+    ).rejects.toMatchObject({ details: { reason: 'invalidRequest' } });
+  });
+});
+
 describe('deleteExpiredTrailData', () => {
   it('deletes posts at 48 hours', async () => {
     const { services, functions, anna, listField } = await setUpWalker();

@@ -25,7 +25,9 @@ export async function startConnectedSession() {
     };
     serverStore.setState(({ messages }) => ({
       messages: [...messages, message],
-      connections: [{ ...connection, lastMessage: message }],
+      connections: [
+        { ...connection, lastMessage: message, lastSentAt: { [GIULIA.userId]: message.sentAt } },
+      ],
     }));
     return flushPromises();
   }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import type { Session } from '../../controllers/session/Session';
 import {
   useConversations,
   useConversationsStatus,
@@ -20,6 +21,7 @@ import {
   ScreenScroll,
   useScreenContentStyle,
 } from '../Common';
+import { NotificationNotice } from '../Followers/NotificationNotice';
 import { ListPlaceholder } from '../Trail/ListPlaceholder';
 import { DeliveryStatus } from './DeliveryStatus';
 
@@ -90,7 +92,7 @@ function NoConversations() {
   );
 }
 
-export function ConversationList() {
+export function ConversationList({ session }: { session: Session }) {
   const { t } = useTranslation('connections');
   const contentStyle = useScreenContentStyle();
   const conversations = useConversations();
@@ -102,6 +104,7 @@ export function ConversationList() {
   return (
     <>
       <OfflineBanner message={t('conversation.offline')} />
+      <NotificationNotice isBanner session={session} />
       <FlashList
         data={conversations}
         keyExtractor={({ pairId }) => pairId}

@@ -84,7 +84,9 @@ export function MyCodePanel({ session, onConnected }: ConnectPanelProps) {
         <AppText variant="title" color="onPrimary" align="center">
           {displayName}
         </AppText>
-        <CodeImage text={validText} />
+        <View style={styles.codeContainer}>
+          <CodeImage text={validText} />
+        </View>
         <Pill
           icon="time"
           tone="overlay"
@@ -104,9 +106,9 @@ export function MyCodePanel({ session, onConnected }: ConnectPanelProps) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: SPACING.lg, padding: SPACING.xl, borderRadius: RADIUS.cover },
+  // On one view, Yoga would apply `aspectRatio` to the width before `maxWidth`.
+  codeContainer: { width: '100%', maxWidth: 264 },
   codeFrame: {
-    width: '100%',
-    maxWidth: 264,
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',

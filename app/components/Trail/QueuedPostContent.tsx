@@ -47,7 +47,9 @@ export function QueuedPostContent({ session, post, onDelete }: QueuedPostContent
               ? t(`refusal.${reason}`, { limit: MAX_POSTS_PER_DAY })
               : t('common:failure.unknown')
           }
-          action={{ label: t('common:retry'), onPress: retry.run }}
+          action={
+            reason === 'outdated' ? undefined : { label: t('common:retry'), onPress: retry.run }
+          }
         />
       ) : (
         <Row>

@@ -1,10 +1,14 @@
 import {
   createPostCallable,
+  createRefusal,
+  deletePostCallable,
   getRefusalReason,
   idSchema,
+  POST_LIFETIME_MS,
   POST_REFUSAL_REASONS,
   postTextSchema,
   sharedKmSchema,
+  timestampSchema,
   type BulletinPost,
 } from '@vieira/core';
 import { omit } from 'es-toolkit';
@@ -21,8 +25,9 @@ const queuedPostSchema = z.object({
   walkId: idSchema,
   kmAlong: sharedKmSchema,
   text: postTextSchema,
+  writtenAt: timestampSchema,
 });
-const deletionSchema = z.object({ id: idSchema });
+const deletionSchema = deletePostCallable.requestSchema;
 
 /** A post and its deletion share a key, so that deleting cancels a post that is still queued. */
 const getPostKey = (postId: string) => `bulletinPosts/${postId}`;
@@ -38,9 +43,12 @@ function replaceCachedPost(session: Session, postId: string, post: BulletinPost 
 export const createPostOperation = defineOperation({
   type: 'createPost',
   payloadSchema: queuedPostSchema,
-  async send(session, queuedPost) {
-    const { functionClient } = session.services;
+  async send(session, { writtenAt, ...queuedPost }) {
+    const { clock, functionClient } = session.services;
     try {
+      if (clock.getTime() - writtenAt >= POST_LIFETIME_MS) {
+        throw createRefusal('outdated', `writtenAt ${writtenAt} is older than a post's lifetime`);
+      }
       const request = { ...queuedPost, hasAcceptedRules: true } as const;
       const post = await functionClient.callFunction(createPostCallable, request);
       replaceCachedPost(session, post.id, post);
@@ -60,7 +68,7 @@ export const deletePostOperation = defineOperation({
   type: 'deletePost',
   payloadSchema: deletionSchema,
   async send(session, { id }) {
-    await session.services.trailBackend.deletePost(id);
+    await session.services.functionClient.callFunction(deletePostCallable, { id });
     replaceCachedPost(session, id, null);
   },
 });
@@ -77,7 +85,13 @@ export function createPost(
   const id = session.services.createId();
   return createPostOperation.enqueue(session, {
     key: getPostKey(id),
-    payload: queuedPostSchema.parse({ id, walkId: walk.id, kmAlong, text }),
+    payload: queuedPostSchema.parse({
+      id,
+      walkId: walk.id,
+      kmAlong,
+      text,
+      writtenAt: session.services.clock.getTime(),
+    }),
     dependsOn: [getRecordKey('walks', walk.id)],
     group: 'bulletinPosts',
   });

@@ -82,6 +82,20 @@ it('removes presence more than 5 km from the route', async () => {
   expect(listPresence()).toEqual([]);
 });
 
+it.each([
+  [false, [{ kmAlong: 110 }]],
+  [true, []],
+])(
+  "prefers another phone's newer progress with isOffRoute %s",
+  async (isOffRoute, expectedPresence) => {
+    const { session, walk, moveTo, listPresence } = await startWalking();
+    const progress = { kmAlong: 110, recordedAt: Date.now(), isOffRoute };
+    await session.records.walks.updateRecord(walk.id, { progress });
+    await moveTo({ recordedAt: Date.now() - HOUR_MS });
+    expect(listPresence()).toMatchObject(expectedPresence);
+  },
+);
+
 it('removes presence at sign-out', async () => {
   const { session, listPresence } = await startWalking();
   await signOut(session);

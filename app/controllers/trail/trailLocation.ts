@@ -5,6 +5,7 @@ import {
   type Route,
   type Walk,
 } from '@vieira/core';
+import { compact, maxBy } from 'es-toolkit';
 import type { WalkPosition } from '../session/Session';
 
 export interface RoutePosition {
@@ -25,7 +26,7 @@ export type UnavailableLocation =
 
 export type TrailLocation = OnRouteLocation | UnavailableLocation;
 
-/** Locates the user on the Trail by their last fix, or else by the walk's stored progress. */
+/** Locates the user on the Trail by this phone's last fix or the walk's progress, whichever is newer. */
 export function getTrailLocation(
   catalog: Catalog,
   walk: Walk | null,
@@ -35,10 +36,13 @@ export function getTrailLocation(
   const route = catalog.getRoute(walk.routeId);
   if (!route) return { status: 'customRoute' };
 
-  const fix = position?.walkId === walk.id ? position : null;
-  if (fix && fix.offsetM > MAX_TRAIL_OFFSET_M) return { status: 'farFromRoute', walk, route };
-  const progress = fix ?? walk.progress;
+  const fix = position?.walkId === walk.id && {
+    ...position,
+    isOffRoute: position.offsetM > MAX_TRAIL_OFFSET_M,
+  };
+  const progress = maxBy(compact([fix, walk.progress]), ({ recordedAt }) => recordedAt);
   if (!progress) return { status: 'noPosition', walk, route };
+  if (progress.isOffRoute) return { status: 'farFromRoute', walk, route };
   const kmAlong = roundSharedKm(progress.kmAlong);
   return { status: 'onRoute', walk, route, kmAlong, recordedAt: progress.recordedAt };
 }

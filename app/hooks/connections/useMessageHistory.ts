@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { MessageHistory } from '@vieira/core';
+import { getLastReceivedAt, type MessageHistory } from '@vieira/core';
 import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 import {
@@ -17,9 +17,10 @@ import type { Conversation } from './useConversations';
 /** Follows a conversation and marks it read while it is on screen. `history` is null until loaded. */
 export function useMessageHistory(
   session: Session,
-  { pairId, isUnread, lastMessage }: Conversation,
+  conversation: Conversation,
 ): { history: MessageHistory | null; listener: Listener } {
   const { runtime } = session;
+  const { pairId, isUnread } = conversation;
   const history = useStore(getHistoryStore(session), (histories) => histories[pairId] ?? null);
   const isForeground = useStore(runtime.deviceStore, (state) => state.isForeground);
   const isOnScreen = useIsFocused() && isForeground;
@@ -35,11 +36,11 @@ export function useMessageHistory(
     [runtime, session, pairId],
   );
 
-  const shownUntil = history?.messages.find(({ id }) => id === lastMessage?.id)?.sentAt;
+  const receivedAt = getLastReceivedAt(conversation, session.userId);
+  const shouldMarkRead = isOnScreen && isUnread && receivedAt <= (history?.completeUntil ?? 0);
   useEffect(() => {
-    if (!isOnScreen || !isUnread || shownUntil === undefined) return;
-    runInBackground(runtime, markConversationRead(session, pairId, shownUntil));
-  }, [runtime, session, pairId, isOnScreen, isUnread, shownUntil]);
+    if (shouldMarkRead) runInBackground(runtime, markConversationRead(session, pairId, receivedAt));
+  }, [runtime, session, pairId, shouldMarkRead, receivedAt]);
 
   return { history, listener };
 }

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { getTrailLocation, type TrailLocation } from '../../controllers/trail/trailLocation';
+import { useForegroundSessionStore } from '../useForegroundSessionStore';
 import { useCurrentWalk } from '../useRecords';
 import { useServices } from '../useRuntime';
-import { useSessionStore } from '../useSession';
 
 export function useTrailLocation(): TrailLocation {
   const { catalog } = useServices();
   const walk = useCurrentWalk();
-  const position = useSessionStore(
+  const position = useForegroundSessionStore(
     (session) => session.positionStore,
     (state) => state.position,
   );

@@ -29,5 +29,4 @@ export interface TrailBackend {
   watchPresence: WatchList<PresenceQuery, Presence>;
   /** Ordered newest first. */
   watchPosts: WatchList<PostQuery, BulletinPost>;
-  deletePost: (postId: string) => Promise<void>;
 }

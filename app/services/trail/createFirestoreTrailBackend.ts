@@ -61,6 +61,5 @@ export function createFirestoreTrailBackend({
     deletePresence: (userId) => awaitResponse(deleteDoc(doc(liteFirestore, 'presence', userId))),
     watchPresence: createDocumentWatcher(presenceSchema, queryPresence),
     watchPosts: createDocumentWatcher(bulletinPostSchema, queryPosts),
-    deletePost: (postId) => awaitResponse(deleteDoc(doc(liteFirestore, 'bulletinPosts', postId))),
   };
 }

@@ -17,6 +17,7 @@ export function buildConnection(codeOwner: Person, scanner: Person, createdAt: n
     },
     createdAt,
     lastMessage: null,
+    lastSentAt: {},
     readUntil: {},
   };
 }

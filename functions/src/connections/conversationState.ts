@@ -13,7 +13,7 @@ export function parseMessage(snapshot: DocumentSnapshot): Message {
 }
 
 /**
- * Makes `message` the conversation's last one and notifies its recipient. A redelivered or
+ * Records `message` in its connection and notifies its recipient. A redelivered or
  * overtaken trigger event changes nothing and sends no push.
  */
 export async function announceMessage(services: FunctionServices, message: Message): Promise<void> {
@@ -23,8 +23,12 @@ export async function announceMessage(services: FunctionServices, message: Messa
     const snapshot = await transaction.get(getConnectionReference(firestore, pairId));
     if (!snapshot.exists) return null;
     const connection = connectionSchema.parse(snapshot.data());
-    if (connection.lastMessage && connection.lastMessage.sentAt >= sentAt) return null;
-    transaction.update(snapshot.ref, { lastMessage: message });
+    if (sentAt <= (connection.lastSentAt[senderId] ?? 0)) return null;
+    const isLastMessage = sentAt > (connection.lastMessage?.sentAt ?? 0);
+    transaction.update(snapshot.ref, {
+      lastMessage: isLastMessage ? message : connection.lastMessage,
+      lastSentAt: { ...connection.lastSentAt, [senderId]: sentAt },
+    });
     return connection;
   });
   if (!updatedConnection) return;

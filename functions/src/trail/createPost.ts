@@ -32,7 +32,8 @@ export async function createPost(
 
   return firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(firestore.collection('bulletinPosts').doc(id));
-    if (snapshot.get('authorId') === userId) return bulletinPostSchema.parse(snapshot.data());
+    const storedPost = bulletinPostSchema.safeParse(snapshot.data()).data;
+    if (storedPost?.authorId === userId) return storedPost;
     const author = await readUser(firestore, transaction, userId);
     if (snapshot.exists || !author) {
       throw createRefusal('invalidRequest', `User ${userId} cannot create post ${id}`);

@@ -132,6 +132,8 @@ export const trail: typeof en.trail = {
       'Du kannst {{limit}} Beiträge in 24 Stunden schreiben. Versuch es später noch einmal.',
     abusiveText: 'Bitte lass beleidigende Wörter weg.',
     notOnRoute: 'Die Wanderung zu diesem Beitrag gibt es nicht mehr.',
+    outdated:
+      'Das hast du vor über 48 Stunden geschrieben. Schreib einen neuen Beitrag, wenn es noch gilt.',
   },
   composer: {
     title: 'Neuer Beitrag',

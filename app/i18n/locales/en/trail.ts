@@ -127,6 +127,7 @@ export const trail = {
     rateLimited: 'You can post {{limit}} times in 24 hours. Try again later.',
     abusiveText: 'Please leave out offensive words.',
     notOnRoute: 'The walk that this post belongs to is no longer available.',
+    outdated: 'You wrote this more than 48 hours ago. Write a new post if it still applies.',
   },
   composer: {
     title: 'New post',

@@ -130,6 +130,7 @@ export const trail: typeof en.trail = {
     rateLimited: 'Puedes publicar {{limit}} avisos cada 24 horas. Inténtalo más tarde.',
     abusiveText: 'Por favor, evita las palabras ofensivas.',
     notOnRoute: 'El camino de este aviso ya no está disponible.',
+    outdated: 'Lo escribiste hace más de 48 horas. Si sigue siendo útil, escribe un aviso nuevo.',
   },
   composer: {
     title: 'Nuevo aviso',

@@ -129,6 +129,7 @@ export const trail: typeof en.trail = {
     rateLimited: 'Puoi pubblicare {{limit}} post in 24 ore. Riprova più tardi.',
     abusiveText: 'Per favore, evita le parole offensive.',
     notOnRoute: 'Il cammino di questo post non è più disponibile.',
+    outdated: 'L’hai scritto più di 48 ore fa. Se è ancora valido, scrivi un nuovo post.',
   },
   composer: {
     title: 'Nuovo post',

@@ -23,6 +23,8 @@ export const connectionSchema = z.object({
   displayNames: z.record(idSchema, z.string()),
   createdAt: timestampSchema,
   lastMessage: messageSchema.nullable(),
+  /** For each member, `sentAt` of the last message that they have sent. */
+  lastSentAt: z.record(idSchema, timestampSchema).default({}),
   /** For each member, `sentAt` of the last message that they have read. */
   readUntil: z.record(idSchema, timestampSchema),
 });
@@ -36,14 +38,19 @@ export function getOtherMember({ memberIds, displayNames }: Connection, userId: 
   return { userId: otherId, displayName: displayNames[otherId] ?? '' };
 }
 
+/** Returns `sentAt` of the other member's last message, or 0 if there is none. */
+export function getLastReceivedAt(connection: Connection, userId: string): number {
+  return connection.lastSentAt[getOtherMember(connection, userId).userId] ?? 0;
+}
+
 /** `localReadUntil` is a read time that has not reached the server yet. */
 export function hasUnreadMessage(
-  { lastMessage, readUntil }: Connection,
+  connection: Connection,
   userId: string,
   localReadUntil = 0,
 ): boolean {
-  if (!lastMessage || lastMessage.senderId === userId) return false;
-  return lastMessage.sentAt > Math.max(readUntil[userId] ?? 0, localReadUntil);
+  const readUntil = Math.max(connection.readUntil[userId] ?? 0, localReadUntil);
+  return getLastReceivedAt(connection, userId) > readUntil;
 }
 
 export const markConversationReadCallable = defineCallable(

@@ -25,8 +25,12 @@ export const bulletinPostSchema = z.object({
 });
 export type BulletinPost = z.infer<typeof bulletinPostSchema>;
 
-export const POST_REFUSAL_REASONS = ['rateLimited', 'abusiveText', 'notOnRoute'] as const;
-export type PostRefusalReason = (typeof POST_REFUSAL_REASONS)[number];
+export const POST_REFUSAL_REASONS = [
+  'rateLimited',
+  'abusiveText',
+  'notOnRoute',
+  'outdated',
+] as const;
 
 export const createPostCallable = defineCallable(
   'createPost',
@@ -38,6 +42,12 @@ export const createPostCallable = defineCallable(
     hasAcceptedRules: z.literal(true),
   }),
   bulletinPostSchema,
+);
+
+export const deletePostCallable = defineCallable(
+  'deletePost',
+  z.object({ id: idSchema }),
+  z.null(),
 );
 
 /** The coordinates are the route point at the rounded km, never the author's own position. */
