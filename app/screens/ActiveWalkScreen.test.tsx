@@ -1,5 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { MINUTE_MS, SECOND_MS } from '@vieira/core';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@vieira/core';
 import { createTestServices } from '../../test/utils/createTestServices';
 import { createRouteWithHostels, getFrancesRoute } from '../../test/utils/francesRoute';
 import { createWalkLeg, generateFixes } from '../../test/utils/generateFixes';
@@ -69,7 +69,69 @@ describe('starting', () => {
   });
 });
 
+describe('with another walk', () => {
+  async function renderSecondStart(routeId: string, status: 'planned' | 'paused' | 'active') {
+    const session = await startSession(createTestServices());
+    const { walk } = await addWalk(session, {
+      routeId: 'ingles',
+      firstStageOrder: 1,
+      walkedStageCount: 0,
+      status,
+    });
+    await renderWithProviders(session.runtime, 'StartWalk', { routeId });
+    return { getFirstWalk: () => session.records.walks.getRecord(walk.id) };
+  }
+
+  it.each(['planned', 'paused', 'active'] as const)(
+    'continues the %s walk of the same route',
+    async (status) => {
+      await renderSecondStart('ingles', status);
+      await pressButton('Continue your walk');
+      expect(screen.getByLabelText('Map of today’s stage')).toBeOnTheScreen();
+    },
+  );
+
+  it('offers a separate walk after saying that the follow links stay behind', async () => {
+    await renderSecondStart('ingles', 'planned');
+    await pressButton('Start a separate walk');
+    expect(screen.getByText(/stay with your other walk/)).toBeOnTheScreen();
+    await pressButton('Set up a new walk');
+    expect(screen.getByRole('button', { name: 'Start now' })).toBeOnTheScreen();
+  });
+
+  it('pauses the active walk after a confirmation', async () => {
+    const { getFirstWalk } = await renderSecondStart('primitivo', 'active');
+    await pressButton('Start now');
+    await pressButton('Pause it and start');
+    await pressButton('Continue');
+    expect(getFirstWalk()?.status).toBe('paused');
+  });
+
+  it('keeps the active walk when the confirmation is cancelled', async () => {
+    const { getFirstWalk } = await renderSecondStart('primitivo', 'active');
+    await pressButton('Start now');
+    await pressButton('Cancel');
+    expect(getFirstWalk()?.status).toBe('active');
+  });
+});
+
 describe('recording', () => {
+  it('returns from the stage guide to the same walk', async () => {
+    await renderRecording(0.1);
+    await pressButton('More options');
+    await pressButton(/Stage guide/);
+    await pressButton('Open your walk');
+    expect(screen.getByText('Recording')).toBeOnTheScreen();
+  });
+
+  it('asks to end a stage that is still open the next day', async () => {
+    const { services } = await renderRecording(0.1);
+    await pressButton('Pause');
+    services.clock.advanceTime(DAY_MS);
+    await act(() => jest.advanceTimersByTimeAsync(30 * SECOND_MS));
+    expect(screen.getByText(/^Your stage of .* is still open$/)).toBeOnTheScreen();
+  });
+
   it('advances the timer without rendering the map', async () => {
     await renderRecording(1);
     const mapProps = screen.getByTestId('map').props;
@@ -155,6 +217,24 @@ describe('ending', () => {
     expect(screen.getByText(/Ending this stage finishes your walk/)).toBeOnTheScreen();
     await pressButton('Save and finish walk');
     expect(getWalk()?.status).toBe('finished');
+  });
+
+  it('saves a stage at the destination without finishing', async () => {
+    const { session, walkId, getWalk } = await renderRecording(1);
+    await act(() => session.records.walks.updateRecord(walkId, { endKm: 653 }));
+    await pressButton('End stage');
+    await pressButton('Save without finishing');
+    expect(getWalk()).toMatchObject({ status: 'active', openStage: null });
+  });
+
+  it('ends the day in a typed town that the recording did not reach', async () => {
+    const { getWalk, listStageLogs } = await renderRecording(0.2);
+    await pressButton('End stage');
+    await userEvent.paste(screen.getByLabelText('Overnight stop'), 'portomarin');
+    await pressButton('Save stage');
+    expect(listStageLogs()).toMatchObject([{ endName: 'Portomarín' }]);
+    expect(listStageLogs()[0]?.endKm).toBeCloseTo(674, 0);
+    expect(getWalk()?.progress?.kmAlong).toBe(674);
   });
 
   it('offers a retry when the health store is denied', async () => {

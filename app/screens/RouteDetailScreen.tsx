@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Route } from '@vieira/core';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +19,7 @@ import { RouteNotes } from '../components/Routes/RouteNotes';
 import { RouteOverview } from '../components/Routes/RouteOverview';
 import { StageList } from '../components/Routes/StageList';
 import { useFormatter } from '../hooks/useFormatter';
-import { useRequireSession } from '../hooks/useSession';
+import { useRouteWalkAction } from '../hooks/walk/useRouteWalkAction';
 import type { ScreenProps } from '../navigation/types';
 
 const SECTIONS = ['stages', 'guide', 'hostels'] as const;
@@ -32,8 +31,7 @@ const NARROW_CONTENT_WIDTH = 320;
 function RouteDetail({ route }: { route: Route }) {
   const { t } = useTranslation(['routes', 'common']);
   const { language } = useFormatter();
-  const navigation = useNavigation();
-  const requireSession = useRequireSession();
+  const walkAction = useRouteWalkAction(t('startWalk'), { routeId: route.id });
   const heroRef = useRef<HeroScreenHandle>(null);
   const [selectorLayout, setSelectorLayout] = useState({ y: 0, width: Infinity });
   const [section, setSection] = useState<Section>('stages');
@@ -72,14 +70,7 @@ function RouteDetail({ route }: { route: Route }) {
             label={t('downloadMaps')}
             onPress={() => setOpenSheet('download')}
           />
-          <Button
-            grow
-            icon={isNarrow ? undefined : 'walk'}
-            label={t('startWalk')}
-            onPress={() =>
-              requireSession(() => navigation.navigate('StartWalk', { routeId: route.id }))
-            }
-          />
+          <Button grow icon={isNarrow ? undefined : 'walk'} {...walkAction} />
         </>
       }
     >

@@ -18,7 +18,7 @@ import { StageMap } from '../components/Routes/StageMap';
 import { StageProfile } from '../components/Routes/StageProfile';
 import { StageSections } from '../components/Routes/StageSections';
 import { useStageStats } from '../hooks/routes/useStageStats';
-import { useRequireSession } from '../hooks/useSession';
+import { useRouteWalkAction } from '../hooks/walk/useRouteWalkAction';
 import type { ScreenProps } from '../navigation/types';
 
 const MAP_HEIGHT = 264;
@@ -26,11 +26,12 @@ const MAP_HEIGHT = 264;
 function StageFooter({ route, stage }: { route: Route; stage: Stage }) {
   const { t } = useTranslation('routes');
   const navigation = useNavigation<ScreenProps<'StageDetail'>['navigation']>();
-  const requireSession = useRequireSession();
+  const walkAction = useRouteWalkAction(t('stage.startHere'), {
+    routeId: route.id,
+    stageId: stage.id,
+  });
   const previousStage = route.stages.find(({ order }) => order === stage.order - 1);
   const nextStage = route.stages.find(({ order }) => order === stage.order + 1);
-  const openStartWalk = () =>
-    navigation.navigate('StartWalk', { routeId: route.id, stageId: stage.id });
   return (
     <Row fill>
       <IconButton
@@ -39,12 +40,7 @@ function StageFooter({ route, stage }: { route: Route; stage: Stage }) {
         isDisabled={!previousStage}
         onPress={() => navigation.setParams({ stageId: previousStage?.id })}
       />
-      <Button
-        grow
-        icon="walk"
-        label={t('stage.startHere')}
-        onPress={() => requireSession(openStartWalk)}
-      />
+      <Button grow icon="walk" {...walkAction} />
       <IconButton
         icon="chevron-forward"
         label={t('stage.next')}

@@ -64,12 +64,13 @@ describe('walks', () => {
   });
 
   it.each([0, 652, 652.5])('allows progress at km %d', async (kmAlong) => {
-    await expectAllowed(writeWalk({ progress: { kmAlong, recordedAt: 1 } }));
+    await expectAllowed(writeWalk({ progress: { kmAlong, recordedAt: 1, isOffRoute: true } }));
   });
 
   it.each([
     { progress: { kmAlong: 652.25, recordedAt: 1 } },
     { progress: { kmAlong: 652, recordedAt: 1, lat: 42.7 } },
+    { progress: { kmAlong: 652, recordedAt: 1, isOffRoute: 'yes' } },
     { openStage: { id: 'stage', date: '2027-05-11', km: -1 } },
     { status: 'resting' },
     { startName: '' },

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { MINUTE_MS, type Coordinates } from '@vieira/core';
+import { DAY_MS, MINUTE_MS, type Coordinates } from '@vieira/core';
 import { buildDemoWalk } from '../../dev/seed/buildDemoWalk';
 import { seedAccount, seedWalk, type AdminClients } from '../../dev/seed/seedRecords';
 import { fillField, findText, pressButton, setAppTime } from '../e2e/support/actions';
@@ -34,7 +34,10 @@ async function captureSheet(page: Page, buttonName: string | RegExp, name: strin
 }
 
 test('start walk', async ({ openApp, admin }) => {
-  const page = await openApp(await seedWalker(admin, 1));
+  const account = await seedAccount(admin);
+  const otherWalk = { routeId: 'ingles', firstStageOrder: 1, walkedStageCount: 1 } as const;
+  await seedWalk(admin, buildDemoWalk({ ownerId: account.userId, ...otherWalk }));
+  const page = await openApp(account);
   await pressButton(page, /^Camino Francés/);
   await pressButton(page, 'Start walk');
   await page.getByRole('checkbox', { name: 'Sarria' }).click();
@@ -119,4 +122,36 @@ test('ending', async ({ openApp, admin }) => {
   await pressButton(page, 'Save and finish walk');
   await findText(page, 'Open settings').scrollIntoViewIfNeeded();
   await captureScreen(page, 'walk-summary-health-denied');
+});
+
+test('existing walk', async ({ openApp, admin }) => {
+  const account = await seedAccount(admin);
+  await seedWalk(
+    admin,
+    buildDemoWalk({ ownerId: account.userId, status: 'planned', walkedStageCount: 0 }),
+  );
+  const page = await openApp(account);
+  await pressButton(page, /^Camino Francés/);
+  await pressButton(page, 'Start walk');
+  await expect(findText(page, 'Continue your walk')).toBeVisible();
+  await captureScreen(page, 'walk-start-existing');
+  await pressButton(page, 'Start a separate walk');
+  await captureScreen(page, 'walk-start-separate');
+});
+
+test('stage of an earlier day', async ({ openApp, admin }) => {
+  const page = await openApp(await seedWalker(admin, 0));
+  await startStage(page);
+  await simulateWalking(page, 6);
+  await pressButton(page, 'Pause');
+  await setAppTime(page, Date.now() + DAY_MS);
+  await expect(findText(page, /is still open/)).toBeVisible();
+  await captureScreen(page, 'walk-overdue');
+  await pressButton(page, 'More options');
+  await pressButton(page, /Stage guide/);
+  await captureScreen(page, 'walk-stage-guide');
+  await pressButton(page, 'Open your walk');
+  await pressButton(page, 'End stage');
+  await fillField(page, 'Overnight stop', 'Portom');
+  await captureScreen(page, 'walk-end-search');
 });

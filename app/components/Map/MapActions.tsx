@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme';
+import { ATTRIBUTION_HEIGHT } from '../../services/map/MapView';
 import { Button, Column, IconButton, Pill, Row } from '../Common';
-
-/** Mapbox's logo and attribution occupy this height in the bottom corners. */
-const ATTRIBUTION_HEIGHT = 36;
 
 interface MapActionsProps {
   hasLongPressHint: boolean;

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import type { Session } from '../../controllers/session/Session';
-import type { MapCamera } from '../../services/map/MapView';
+import { ATTRIBUTION_HEIGHT, type MapCamera } from '../../services/map/MapView';
 import { Column, IconButton, MapCanvas, Pill, Row } from '../Common';
 import { PinSheet } from '../Map/PinSheet';
 import { getSectionCamera } from '../Map/routeLayers';
@@ -120,5 +120,9 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   overlay: { paddingHorizontal: SPACING.lg, pointerEvents: 'box-none' },
   passThrough: { pointerEvents: 'box-none' },
-  mapActions: { position: 'absolute', right: SPACING.lg, bottom: RADIUS.cover + SPACING.md },
+  mapActions: {
+    position: 'absolute',
+    right: SPACING.lg,
+    bottom: RADIUS.cover + ATTRIBUTION_HEIGHT + SPACING.xs,
+  },
 });

@@ -1,9 +1,10 @@
-import { listOvernightStops, selectEndName, type StageLog } from '@vieira/core';
+import type { StageLog } from '@vieira/core';
 import { useTranslation } from 'react-i18next';
+import { editOvernightStop } from '../../controllers/walk/editOvernightStop';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRecord, useRouteById } from '../../hooks/useRecords';
 import { useSession } from '../../hooks/useSession';
-import type { SheetControl } from '../Common';
+import { Button, type SheetControl } from '../Common';
 import { OvernightStopSheet } from './OvernightStopSheet';
 
 interface EditOvernightStopSheetProps extends SheetControl {
@@ -15,11 +16,9 @@ export function EditOvernightStopSheet({ stageLog, isOpen, onClose }: EditOverni
   const { formatDate } = useFormatter();
   const session = useSession();
   const route = useRouteById(useRecord('walks', stageLog.walkId)?.routeId);
-  const stops = route ? listOvernightStops(route, stageLog.endKm, stageLog.date) : [];
 
   async function saveOvernightStop(overnightPlace: string): Promise<void> {
-    const endName = selectEndName(stops, overnightPlace);
-    await session?.records.stageLogs.updateRecord(stageLog.id, { overnightPlace, endName });
+    if (session) await editOvernightStop(session, stageLog, overnightPlace);
     onClose();
   }
 
@@ -29,11 +28,16 @@ export function EditOvernightStopSheet({ stageLog, isOpen, onClose }: EditOverni
       onClose={onClose}
       title={t('overnight.editTitle')}
       subtitle={formatDate(stageLog.date, 'long')}
-      stops={stops}
-      kmAlong={stageLog.endKm}
+      position={route && { route, kmAlong: stageLog.endKm, date: stageLog.date }}
       initialPlace={stageLog.overnightPlace}
-      submitLabel={t('common:save')}
-      onSubmit={saveOvernightStop}
+      renderActions={({ isSubmitting, submitForm }) => (
+        <Button
+          icon="checkmark"
+          label={t('common:save')}
+          isBusy={isSubmitting}
+          onPress={() => submitForm(saveOvernightStop)}
+        />
+      )}
     />
   );
 }

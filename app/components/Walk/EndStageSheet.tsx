@@ -1,11 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import {
-  getLocalDate,
   getStageDurationMs,
   isAtDestination,
   listOvernightStops,
+  locateStageEnd,
   SECOND_MS,
-  selectEndName,
   type OpenStage,
   type WalkDay,
 } from '@vieira/core';
@@ -14,8 +13,8 @@ import type { Session } from '../../controllers/session/Session';
 import { endStage } from '../../controllers/walk/walkLifecycle';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
-import { Notice, type SheetControl } from '../Common';
-import { OvernightStopSheet } from './OvernightStopSheet';
+import { Button, Column, Notice, type SheetControl } from '../Common';
+import { OvernightStopSheet, type OvernightStopForm } from './OvernightStopSheet';
 
 interface EndStageSheetProps extends SheetControl {
   session: Session;
@@ -29,13 +28,48 @@ export function EndStageSheet({ session, day, stage, ...sheetControl }: EndStage
   const { formatKm, formatDuration } = useFormatter();
   const navigation = useNavigation();
   const now = useNow(sheetControl.isOpen ? SECOND_MS : undefined);
-  const stops = listOvernightStops(route, kmAlong, getLocalDate(now));
-  const finishesWalk = isAtDestination(walk, kmAlong);
+  const position = { walk, route, kmAlong, date: stage.date };
+  // A stop that moves the day's end can finish the walk, so it is never preselected.
+  const defaultStop = listOvernightStops(position).find(
+    ({ name }) => locateStageEnd(position, name).kmAlong === kmAlong,
+  );
 
-  async function saveStage(overnightPlace: string): Promise<void> {
-    const endName = finishesWalk ? walk.endName : selectEndName(stops, overnightPlace);
-    await endStage(session, walk.id, { overnightPlace, endName, finishesWalk });
+  async function saveStage(overnightPlace: string, finishesWalk = false): Promise<void> {
+    const end = locateStageEnd(position, overnightPlace);
+    const endName = finishesWalk ? walk.endName : end.name;
+    await endStage(session, walk.id, { overnightPlace, endName, endKm: end.kmAlong, finishesWalk });
     navigation.dispatch(StackActions.replace('StageSummary', { stageLogId: stage.id }));
+  }
+
+  function renderActions({ overnightPlace, isSubmitting, submitForm }: OvernightStopForm) {
+    const submitProps = { icon: 'checkmark', isBusy: isSubmitting } as const;
+    const submitStage = () => submitForm(saveStage);
+    if (!isAtDestination(walk, locateStageEnd(position, overnightPlace).kmAlong)) {
+      return <Button {...submitProps} label={t('endStage.save')} onPress={submitStage} />;
+    }
+    return (
+      <>
+        <Notice
+          tone="success"
+          icon="trophy"
+          title={t('active.arrived', { place: walk.endName })}
+          message={t('endStage.finishes')}
+        />
+        <Column gap="xs">
+          <Button
+            {...submitProps}
+            label={t('endStage.saveAndFinish')}
+            onPress={() => submitForm((place) => saveStage(place, true))}
+          />
+          <Button
+            isCompact
+            variant="text"
+            label={t('endStage.saveWithoutFinishing')}
+            onPress={submitStage}
+          />
+        </Column>
+      </>
+    );
   }
 
   return (
@@ -43,20 +77,9 @@ export function EndStageSheet({ session, day, stage, ...sheetControl }: EndStage
       {...sheetControl}
       title={t('endStage.title')}
       subtitle={`${formatKm(stage.distanceKm)} · ${formatDuration(getStageDurationMs(stage, now))}`}
-      stops={stops}
-      kmAlong={kmAlong}
-      initialPlace={stops[0]?.name ?? ''}
-      submitLabel={finishesWalk ? t('endStage.saveAndFinish') : t('endStage.save')}
-      onSubmit={saveStage}
-    >
-      {finishesWalk && (
-        <Notice
-          tone="success"
-          icon="trophy"
-          title={t('active.arrived', { place: walk.endName })}
-          message={t('endStage.finishes')}
-        />
-      )}
-    </OvernightStopSheet>
+      position={position}
+      initialPlace={defaultStop?.name ?? ''}
+      renderActions={renderActions}
+    />
   );
 }

@@ -1,5 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { stageEndingSchema, type OvernightStop } from '@vieira/core';
+import {
+  stageEndingSchema,
+  suggestOvernightStops,
+  type DayPosition,
+  type OvernightStop,
+} from '@vieira/core';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,22 +15,27 @@ import { Button, Column, FormTextField, ListRow, Sheet, type SheetControl } from
 const COLLAPSED_STOP_COUNT = 4;
 const formSchema = stageEndingSchema.pick({ overnightPlace: true });
 
+export interface OvernightStopForm {
+  overnightPlace: string;
+  isSubmitting: boolean;
+  /** Calls `saveStop` if the field is valid. */
+  submitForm: (saveStop: SaveStop) => void;
+}
+
+type SaveStop = (overnightPlace: string) => Promise<void>;
+
 interface OvernightStopSheetProps extends SheetControl {
   title: string;
   subtitle: string;
-  stops: readonly OvernightStop[];
-  /** The position from which the distances to `stops` are measured. */
-  kmAlong: number;
+  /** Where stops are searched and their distances are measured from. Null without a route. */
+  position: DayPosition | null;
   initialPlace: string;
-  submitLabel: string;
-  onSubmit: (overnightPlace: string) => Promise<void>;
-  /** Shown above the submit button. */
-  children?: ReactNode;
+  renderActions: (form: OvernightStopForm) => ReactNode;
 }
 
-/** Asks for a nearby village or hostel, or free text. */
+/** Asks for a village or hostel, or free text. Typing searches beyond the nearby stops. */
 export function OvernightStopSheet(props: OvernightStopSheetProps) {
-  const { stops, kmAlong, initialPlace, submitLabel, onSubmit, children, ...sheetProps } = props;
+  const { position, initialPlace, renderActions, ...sheetProps } = props;
   const { t } = useTranslation('walk');
   const formatOffset = useOffsetLabel();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -33,8 +43,11 @@ export function OvernightStopSheet(props: OvernightStopSheetProps) {
     resolver: zodResolver(formSchema),
     defaultValues: { overnightPlace: initialPlace },
   });
-  const selectedPlace = useWatch({ control, name: 'overnightPlace' });
-  const submission = useAsyncAction(handleSubmit(({ overnightPlace }) => onSubmit(overnightPlace)));
+  const overnightPlace = useWatch({ control, name: 'overnightPlace' });
+  const submission = useAsyncAction((saveStop: SaveStop) =>
+    handleSubmit((values) => saveStop(values.overnightPlace))(),
+  );
+  const stops = position ? suggestOvernightStops(position, overnightPlace) : [];
   const visibleStops = isExpanded ? stops : stops.slice(0, COLLAPSED_STOP_COUNT);
 
   const resetForm = useEffectEvent(() => reset({ overnightPlace: initialPlace }));
@@ -49,7 +62,7 @@ export function OvernightStopSheet(props: OvernightStopSheetProps) {
 
   return (
     <Sheet {...sheetProps} hasUnsavedInput={formState.isDirty}>
-      {stops.length > 0 && (
+      {position && stops.length > 0 && (
         <Column gap="none" role="radiogroup">
           {visibleStops.map((stop) => (
             <ListRow
@@ -57,8 +70,8 @@ export function OvernightStopSheet(props: OvernightStopSheetProps) {
               icon={stop.kind === 'hostel' ? 'bed' : 'home'}
               tone={stop.kind === 'hostel' ? 'primary' : 'info'}
               title={stop.name}
-              subtitle={formatOffset(stop.kmAlong - kmAlong)}
-              isSelected={stop.name === selectedPlace}
+              subtitle={formatOffset(stop.kmAlong - position.kmAlong)}
+              isSelected={stop.name === overnightPlace}
               onPress={() => selectStop(stop)}
             />
           ))}
@@ -82,13 +95,11 @@ export function OvernightStopSheet(props: OvernightStopSheetProps) {
         returnKeyType="done"
         selectTextOnFocus
       />
-      {children}
-      <Button
-        icon="checkmark"
-        label={submitLabel}
-        isBusy={submission.isRunning}
-        onPress={submission.run}
-      />
+      {renderActions({
+        overnightPlace,
+        isSubmitting: submission.isRunning,
+        submitForm: submission.run,
+      })}
     </Sheet>
   );
 }

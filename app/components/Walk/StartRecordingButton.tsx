@@ -3,19 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentWalk } from '../../hooks/useRecords';
 import { useLocationGate } from '../../hooks/walk/useLocationGate';
-import { Button, ConfirmSheet, type IconName } from '../Common';
+import { Button, ConfirmSheet, type ButtonProps } from '../Common';
 import { LocationAccessSheet } from './LocationAccessSheet';
 
-interface StartRecordingButtonProps {
-  label: string;
-  icon: IconName;
+interface StartRecordingButtonProps extends Pick<ButtonProps, 'label' | 'icon' | 'variant'> {
   /** Null for a walk that `onStart` creates. */
   walkId: string | null;
   onStart: () => Promise<void>;
 }
 
 /** Calls `onStart` once the user has agreed to pause any other walk and has allowed location. */
-export function StartRecordingButton({ label, icon, walkId, onStart }: StartRecordingButtonProps) {
+export function StartRecordingButton({
+  walkId,
+  onStart,
+  ...buttonProps
+}: StartRecordingButtonProps) {
   const { t } = useTranslation('walk');
   const currentWalk = useCurrentWalk();
   const otherWalk =
@@ -29,9 +31,8 @@ export function StartRecordingButton({ label, icon, walkId, onStart }: StartReco
   return (
     <>
       <Button
+        {...buttonProps}
         grow
-        label={label}
-        icon={icon}
         isBusy={start.isRunning}
         onPress={otherWalk ? () => setIsConfirming(true) : start.run}
       />

@@ -1,9 +1,10 @@
-import type { WalkDay } from '@vieira/core';
+import { isStageOverdue, type WalkDay } from '@vieira/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Session } from '../../controllers/session/Session';
 import { pauseWalk, startRecording } from '../../controllers/walk/walkLifecycle';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useNow } from '../../hooks/useNow';
 import { Button } from '../Common';
 import { EndStageSheet } from './EndStageSheet';
 import { StartRecordingButton } from './StartRecordingButton';
@@ -12,6 +13,7 @@ import { StartRecordingButton } from './StartRecordingButton';
 export function WalkControls({ session, day }: { session: Session; day: WalkDay }) {
   const { walk, stage, phase } = day;
   const { t } = useTranslation('walk');
+  const now = useNow();
   const [isEnding, setIsEnding] = useState(false);
   const pause = useAsyncAction(() => pauseWalk(session));
   const startProps = { walkId: walk.id, onStart: () => startRecording(session, walk.id) };
@@ -20,16 +22,22 @@ export function WalkControls({ session, day }: { session: Session; day: WalkDay 
     const label = phase === 'planned' ? t('start.now') : t('active.startStage');
     return <StartRecordingButton {...startProps} icon="walk" label={label} />;
   }
+  const isEndingPrimary = phase === 'recording' || isStageOverdue(stage, now);
   return (
     <>
       {phase === 'recording' ? (
         <Button variant="tonal" icon="pause" label={t('active.pause')} onPress={pause.run} />
       ) : (
-        <StartRecordingButton {...startProps} icon="play" label={t('active.resume')} />
+        <StartRecordingButton
+          {...startProps}
+          variant={isEndingPrimary ? 'tonal' : 'primary'}
+          icon="play"
+          label={t('active.resume')}
+        />
       )}
       <Button
         grow
-        variant={phase === 'recording' ? 'primary' : 'tonal'}
+        variant={isEndingPrimary ? 'primary' : 'tonal'}
         icon="flag"
         label={t('endStage.action')}
         onPress={() => setIsEnding(true)}

@@ -1,10 +1,11 @@
-import type { OpenStage, WalkDay } from '@vieira/core';
+import { isStageOverdue, type OpenStage, type WalkDay } from '@vieira/core';
 import { useTranslation } from 'react-i18next';
 import type { Session } from '../../controllers/session/Session';
 import { openLocationSettings } from '../../controllers/walk/locationAccess';
 import { restartLocationTask } from '../../controllers/walk/locationTask';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useNow } from '../../hooks/useNow';
 import { useRecordingProblem } from '../../hooks/walk/useRecordingProblem';
 import { Notice } from '../Common';
 
@@ -45,12 +46,21 @@ function RecordingNotice({ session, stage }: { session: Session; stage: OpenStag
 export function WalkNotices({ session, day }: { session: Session; day: WalkDay }) {
   const { stage, phase, otherPhoneKm } = day;
   const { t } = useTranslation('walk');
-  const { formatKm, formatMeters } = useFormatter();
+  const { formatDate, formatKm, formatMeters } = useFormatter();
+  const now = useNow();
   const offsetM = stage?.position?.offsetM ?? 0;
   const offsetText =
     offsetM < 1000 ? formatMeters(Math.round(offsetM / 10) * 10) : formatKm(offsetM / 1000);
   return (
     <>
+      {stage && isStageOverdue(stage, now) && (
+        <Notice
+          tone="warning"
+          icon="moon"
+          title={t('notice.overdueTitle', { date: formatDate(stage.date) })}
+          message={t('notice.overdue')}
+        />
+      )}
       <RecordingNotice session={session} stage={stage} />
       {phase === 'recording' && stage?.isOffRoute && (
         <Notice

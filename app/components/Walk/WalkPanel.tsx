@@ -58,7 +58,7 @@ export function WalkPanel({ session, day }: { session: Session; day: WalkDay }) 
 
 const useStyles = createStylesHook(({ colors }) => ({
   panel: {
-    maxHeight: '62%',
+    maxHeight: '60%',
     marginTop: -RADIUS.cover,
     paddingTop: SPACING.lg,
     borderTopLeftRadius: RADIUS.cover,

@@ -3,6 +3,7 @@ import { chunk, noop } from 'es-toolkit';
 import { createTestServices } from '../../../test/utils/createTestServices';
 import { flushPromises } from '../../../test/utils/flushPromises';
 import { createStopLeg, createWalkLeg, generateFixes } from '../../../test/utils/generateFixes';
+import { serveForecasts } from '../../../test/utils/guideFixtures';
 import { startWalker, type Walker } from '../../../test/utils/startWalker';
 import { getFrancesRoute } from '../../../test/utils/francesRoute';
 import { createRuntime } from '../runtime/createRuntime';
@@ -127,4 +128,20 @@ describe('publishing progress', () => {
     expect(getWalk()?.openStage?.km).toBeCloseTo(2, 1);
     expect(services.recordBackend.listRecords('walks')).toEqual([getWalk()]);
   });
+});
+
+it('publishes the last km on the route with `isOffRoute` for a fix far from the line', async () => {
+  const { services, getWalk } = await startWalker();
+  const startedAt = services.clock.getTime();
+  await services.location.replayFixes(
+    generateFixes([createWalkLeg(200)], { start: [-3.7, 40.42], startedAt }),
+  );
+  expect(getWalk()?.progress).toMatchObject({ kmAlong: 652, isOffRoute: true });
+});
+
+it('repeats a failed forecast prefetch with the next publication', async () => {
+  const { services, walkDistance } = await startWalker();
+  const requestedStageIds = serveForecasts(services);
+  await walkDistance(1);
+  expect(requestedStageIds).toEqual(['frances-29', 'frances-30', 'frances-31']);
 });

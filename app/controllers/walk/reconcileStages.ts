@@ -11,7 +11,7 @@ import {
 import { findRoute } from '../session/findRoute';
 import type { Session } from '../session/Session';
 import { findRecordingStage, listOpenStages, removeOpenStage, saveOpenStage } from './openStages';
-import { getProgressFields } from './walkProgress';
+import { createProgress, getProgressFields } from './walkProgress';
 
 export function getFinishFields(finishedAt: number) {
   const finishDate = getLocalDate(finishedAt);
@@ -20,12 +20,14 @@ export function getFinishFields(finishedAt: number) {
 
 /** Each step is idempotent and the stage is removed last, so a repeated call adds no second log. */
 async function completeEnding(session: Session, walk: Walk, stage: OpenStage, ending: StageEnding) {
-  const { records } = session;
+  const { records, services } = session;
+  const { endKm = stage.kmAlong } = ending;
   const stageLog = convertToStageLog(stage, ending, findRoute(session, walk.routeId));
   await records.stageLogs.createRecord(stageLog);
   if (walk.status !== 'finished') {
     await records.walks.updateRecord(walk.id, {
       ...getProgressFields(stage),
+      ...(endKm !== stage.kmAlong && { progress: createProgress(endKm, services.clock.getTime()) }),
       openStage: walk.openStage?.id === stage.id ? null : walk.openStage,
       ...(ending.finishesWalk && getFinishFields(stageLog.endedAt)),
     });

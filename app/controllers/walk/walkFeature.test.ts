@@ -1,5 +1,6 @@
 import { MINUTE_MS, type Walk } from '@vieira/core';
 import { flushPromises } from '../../../test/utils/flushPromises';
+import { serveForecasts } from '../../../test/utils/guideFixtures';
 import { startWalker, type Walker } from '../../../test/utils/startWalker';
 import { ENDING } from '../../../test/utils/walkFixtures';
 import { changeLanguage } from '../runtime/language';
@@ -107,4 +108,15 @@ it('has the stage, paused, at the sign-in after a sign-out', async () => {
   await walker.relaunchApp();
   expect(walker.getWalk()?.status).toBe('paused');
   expect(walker.getStage()?.distanceKm).toBeCloseTo(2, 1);
+});
+
+it('prefetches forecasts when the signal returns between stages', async () => {
+  const { services, session, walkId } = await startWalker(1);
+  services.connectivity.setOnline(false);
+  await endStage(session, walkId, ENDING);
+  await flushPromises();
+  const requestedStageIds = serveForecasts(services);
+  services.connectivity.setOnline(true);
+  await flushPromises();
+  expect(requestedStageIds).toHaveLength(3);
 });

@@ -1,10 +1,13 @@
 import { SECOND_MS } from '@vieira/core';
+import { noop } from 'es-toolkit';
 import type { Feature } from '../runtime/Runtime';
 import { reportFailures } from '../runtime/toasts';
 import type { Session } from '../session/Session';
+import { watchWhileConnected } from '../sync/watchWhileConnected';
 import { handleFixes } from './handleFixes';
 import { pollLocationAccess, updateLocationTask } from './locationTask';
 import { findRecordingStage, loadOpenStages, runWithStageLock } from './openStages';
+import { prefetchWalkForecasts } from './prefetchWalkForecasts';
 import { reconcileStages } from './reconcileStages';
 import { pauseActiveWalks } from './walkLifecycle';
 import { watchWalkPosition } from './walkPosition';
@@ -42,6 +45,12 @@ export const walkFeature: Feature = {
     await runStageTask(session, reconcileStages);
     refreshTask();
     watchWalkPosition(session);
+    session.addCleanup(
+      watchWhileConnected(session.runtime, () => {
+        void prefetchWalkForecasts(session);
+        return noop;
+      }),
+    );
   },
 
   async prepareSignOut(session) {

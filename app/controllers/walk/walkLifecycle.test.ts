@@ -14,6 +14,7 @@ import { startSession } from '../../../test/utils/startRuntime';
 import { startWalker } from '../../../test/utils/startWalker';
 import { getFrancesRoute } from '../../../test/utils/francesRoute';
 import { ENDING, startFrancesWalk } from '../../../test/utils/walkFixtures';
+import { editOvernightStop } from './editOvernightStop';
 import {
   discardStage,
   endStage,
@@ -164,7 +165,36 @@ describe('finishWalk', () => {
   });
 });
 
+describe('editOvernightStop', () => {
+  it("moves the latest day's end and the walk's progress to a distant town", async () => {
+    const { session, walkId, getWalk, listStageLogs } = await startWalker(1);
+    await endStage(session, walkId, ENDING);
+    for (const stageLog of listStageLogs())
+      await editOvernightStop(session, stageLog, 'Portomarín');
+    expect(listStageLogs()).toMatchObject([{ endName: 'Portomarín' }]);
+    expect(listStageLogs()[0]?.endKm).toBeCloseTo(674, 0);
+    expect(getWalk()?.progress?.kmAlong).toBe(674);
+  });
+});
+
 describe('discardStage', () => {
+  it('makes the walk planned again after its first stage', async () => {
+    const { session, walkId, getWalk } = await startWalker(1);
+    await discardStage(session, walkId);
+    expect(getWalk()).toMatchObject({ status: 'planned', startDate: null, progress: null });
+  });
+
+  it('returns the progress and the position to the end of the previous stage', async () => {
+    const { session, walkId, getWalk, walkDistance } = await startWalker(1);
+    await endStage(session, walkId, ENDING);
+    const kmAlong = getWalk()?.progress?.kmAlong ?? 0;
+    await startRecording(session, walkId);
+    await walkDistance(2);
+    await discardStage(session, walkId);
+    expect(getWalk()).toMatchObject({ status: 'active', progress: { kmAlong } });
+    expect(session.positionStore.getState().position?.kmAlong).toBeCloseTo(kmAlong, 0);
+  });
+
   it('leaves no track in storage', async () => {
     const { services, session, walkId } = await startWalker(3);
     await discardStage(session, walkId);

@@ -2,6 +2,7 @@ import {
   closeStage,
   createOpenStage,
   createRefusal,
+  findLatestStageLog,
   findNextStageStart,
   getLocalDate,
   isRouteLocked,
@@ -11,16 +12,18 @@ import {
   type OpenStage,
   type Route,
   type StageEnding,
+  type StageLog,
+  type Walk,
   type WalkEndpoint,
 } from '@vieira/core';
-import { prefetchForecasts } from '../forecasts/prefetchForecasts';
-import { findRoute } from '../session/findRoute';
 import type { Session } from '../session/Session';
 import { updateLocationTask } from './locationTask';
 import { findOpenStage, removeOpenStage, runWithStageLock, saveOpenStage } from './openStages';
+import { prefetchWalkForecasts } from './prefetchWalkForecasts';
 import { getFinishFields, reconcileStages } from './reconcileStages';
 import { saveToHealthStore } from './saveToHealthStore';
-import { getProgressFields, sendProgress } from './walkProgress';
+import { resetWalkPosition } from './walkPosition';
+import { createProgress, getProgressFields, sendProgress } from './walkProgress';
 
 /** Creates a planned walk and returns its id. */
 export async function planWalk(
@@ -51,12 +54,6 @@ export async function planWalk(
     openStage: null,
   });
   return id;
-}
-
-function prefetchForecastsAhead(session: Session, stage: OpenStage): void {
-  const walk = session.records.walks.getRecord(stage.walkId);
-  const route = walk && findRoute(session, walk.routeId);
-  if (route) void prefetchForecasts(session, route, stage.kmAlong);
 }
 
 /** Pauses the active walks other than `exceptWalkId`. The caller holds the stage lock. */
@@ -101,7 +98,7 @@ export function startRecording(session: Session, walkId: string): Promise<void> 
     });
     await updateLocationTask(session);
     services.device.playHaptic('impact');
-    prefetchForecastsAhead(session, stage);
+    void prefetchWalkForecasts(session);
   });
 }
 
@@ -129,7 +126,7 @@ export function endStage(session: Session, walkId: string, ending: StageEnding):
     await saveOpenStage(session, { ...closedStage, ending: stageEndingSchema.parse(ending) });
     await reconcileStages(session);
     announceEnding(session, stage);
-    if (!ending.finishesWalk) prefetchForecastsAhead(session, stage);
+    void prefetchWalkForecasts(session);
   });
 }
 
@@ -148,12 +145,32 @@ export function finishWalk(session: Session, walkId: string): Promise<void> {
   });
 }
 
-/** Drops the walk's open stage without logging it. */
+/** Returns the fields that `walk` had before `stage` was started. */
+function getFieldsBeforeStage(walk: Walk, stage: OpenStage, stageLogs: StageLog[]): Partial<Walk> {
+  const latestLog = findLatestStageLog(stageLogs, walk.id);
+  // Missing logs alone do not identify the first stage: a new phone may still be restoring them.
+  const isFirstStage = !latestLog && walk.startedAt === stage.startedAt;
+  return {
+    openStage: null,
+    progress: latestLog && createProgress(latestLog.endKm, latestLog.endedAt),
+    ...(isFirstStage && { status: 'planned', startedAt: null, startDate: null }),
+  };
+}
+
+/** Drops the walk's open stage without logging it, and reverts its changes to the walk. */
 export function discardStage(session: Session, walkId: string): Promise<void> {
+  const { walks, stageLogs } = session.records;
   return runWithStageLock(session, async () => {
+    const walk = walks.getRecord(walkId);
     const stage = findOpenStage(session, walkId);
-    await session.records.walks.updateRecord(walkId, { openStage: null });
-    if (stage) await removeOpenStage(session, stage);
+    if (!walk || !stage) return;
+    const isOtherPhoneRecording = walk.openStage !== null && walk.openStage.id !== stage.id;
+    if (!isOtherPhoneRecording) {
+      await walks.updateRecord(walkId, getFieldsBeforeStage(walk, stage, stageLogs.listRecords()));
+    }
+    await removeOpenStage(session, stage);
+    resetWalkPosition(session);
     await updateLocationTask(session);
+    void sendProgress(session);
   });
 }

@@ -31,6 +31,11 @@ function findPosition(session: Session, previous: WalkPosition | null): WalkPosi
   return position && position.recordedAt > previous.recordedAt ? position : previous;
 }
 
+/** Recomputes the position without the stored one, which may come from a discarded stage. */
+export function resetWalkPosition(session: Session): void {
+  session.positionStore.setState({ position: findPosition(session, null) });
+}
+
 /** Keeps `session.positionStore` at the current walk's latest fix, between stages too. */
 export function watchWalkPosition(session: Session): void {
   const { positionStore, records } = session;

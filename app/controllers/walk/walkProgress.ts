@@ -4,6 +4,7 @@ import pTimeout from 'p-timeout';
 import type { Session } from '../session/Session';
 import { publishPresence } from '../trail/publishPresence';
 import { findRecordingStage, runWithStageLock } from './openStages';
+import { prefetchWalkForecasts } from './prefetchWalkForecasts';
 
 /** Each of a publication's three requests gets this long. Android ends a task after 15 s. */
 const REQUEST_TIMEOUT_MS = 4 * SECOND_MS;
@@ -13,12 +14,16 @@ function waitForRequest(request: Promise<void>): Promise<void> {
   return pTimeout(request, { milliseconds: REQUEST_TIMEOUT_MS, fallback: noop });
 }
 
+export function createProgress(kmAlong: number, recordedAt: number, isOffRoute = false) {
+  return { kmAlong: roundSharedKm(kmAlong), recordedAt, isOffRoute } satisfies Walk['progress'];
+}
+
 /** Returns the fields of a walk through which followers and other phones see `stage`. */
 export function getProgressFields(stage: OpenStage): Partial<Pick<Walk, 'openStage' | 'progress'>> {
   const { id, date, distanceKm, position } = stage;
   const openStage = { id, date, km: round(distanceKm, 2) };
-  if (!position || !isNearRoute(position)) return { openStage };
-  const progress = { kmAlong: roundSharedKm(position.kmAlong), recordedAt: position.recordedAt };
+  if (!position) return { openStage };
+  const progress = createProgress(stage.kmAlong, position.recordedAt, !isNearRoute(position));
   return { openStage, progress };
 }
 
@@ -44,5 +49,6 @@ export async function publishProgress(session: Session, walkId: string): Promise
     if (stage) await session.records.walks.updateRecord(stage.walkId, getProgressFields(stage));
     return stage !== null;
   });
-  if (isRecording) await sendProgress(session);
+  if (!isRecording) return;
+  await Promise.all([sendProgress(session), waitForRequest(prefetchWalkForecasts(session))]);
 }

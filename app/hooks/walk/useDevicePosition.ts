@@ -8,9 +8,9 @@ import {
   measurePosition,
   type DevicePosition,
 } from '../../controllers/walk/devicePosition';
+import { useForegroundSessionStore } from '../useForegroundSessionStore';
 import { useNow } from '../useNow';
 import { useRuntime } from '../useRuntime';
-import { useSessionStore } from '../useSession';
 import { useToast } from '../useToast';
 import { useLocationGate, type LocationAccessSheetProps } from './useLocationGate';
 
@@ -34,7 +34,7 @@ export function useDevicePosition(isEnabled = true): DevicePositionState {
   const now = useNow();
   const { ensureAccess, accessSheet } = useLocationGate('position');
   const [measuredPosition, setMeasuredPosition] = useState<DevicePosition | null>(null);
-  const trackedPosition = useSessionStore(
+  const trackedPosition = useForegroundSessionStore(
     (session) => session.positionStore,
     (state) => state.position,
   );

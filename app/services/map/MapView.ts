@@ -1,6 +1,9 @@
 import type { Bounds, Coordinates } from '@vieira/core';
 import type { ComponentType } from 'react';
 
+/** Mapbox's logo and attribution occupy this height in the corners above the bottom inset. */
+export const ATTRIBUTION_HEIGHT = 36;
+
 export interface MapLine {
   id: string;
   /** `walked` is the primary colour, which also draws a route that is only being browsed. */

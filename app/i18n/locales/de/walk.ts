@@ -134,6 +134,8 @@ export const walk: typeof en.walk = {
       'Beende sie dort, um ihre {{distance}} zu behalten. Hier kannst du jederzeit eine neue starten.',
     offline:
       'Keine Verbindung. Deine Wanderung wird auf dem Handy gespeichert und später hochgeladen.',
+    overdueTitle: 'Deine Etappe vom {{date}} ist noch offen',
+    overdue: 'Beende sie vor dem Aufbruch, damit heute eine eigene Etappe wird.',
   },
   hostels: {
     next: 'Nächste Herberge',
@@ -160,6 +162,7 @@ export const walk: typeof en.walk = {
     save: 'Etappe speichern',
     finishes: 'Das ist dein Ziel. Mit dieser Etappe schließt du deine Wanderung ab.',
     saveAndFinish: 'Speichern und abschließen',
+    saveWithoutFinishing: 'Nur Etappe speichern',
   },
   overnight: {
     label: 'Übernachtung',
@@ -206,5 +209,14 @@ export const walk: typeof en.walk = {
   bar: {
     open: 'Wanderung öffnen: {{title}}, {{detail}}',
     walkingTo: 'Nach {{place}}',
+  },
+  existing: {
+    title: 'Du hast schon eine Wanderung auf dieser Route',
+    continue: 'Wanderung fortsetzen',
+    startNew: 'Neue Wanderung beginnen',
+    confirmTitle: 'Neue Wanderung beginnen?',
+    confirmMessage:
+      'Deine Begleiter-Links, dein Tagebuch und deine Stempel bleiben bei der anderen Wanderung. Deine Begleiter sehen die neue erst, wenn du sie erneut einlädst.',
+    confirm: 'Neue Wanderung planen',
   },
 };

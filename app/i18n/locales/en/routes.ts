@@ -135,4 +135,5 @@ export const routes = {
       unknown: 'Not known',
     },
   },
+  openWalk: 'Open your walk',
 };

@@ -126,6 +126,8 @@ export const walk = {
     otherPhone:
       'End it there to keep its {{distance}}. You can start a new stage here at any time.',
     offline: 'No connection. Your walk is saved on this phone and uploads later.',
+    overdueTitle: 'Your stage of {{date}} is still open',
+    overdue: 'End it before you set off, so that today gets its own stage.',
   },
   hostels: {
     next: 'Next hostel',
@@ -152,6 +154,7 @@ export const walk = {
     save: 'Save stage',
     finishes: 'This is your destination. Ending this stage finishes your walk.',
     saveAndFinish: 'Save and finish walk',
+    saveWithoutFinishing: 'Save without finishing',
   },
   overnight: {
     label: 'Overnight stop',
@@ -197,5 +200,14 @@ export const walk = {
   bar: {
     open: 'Open walk: {{title}}, {{detail}}',
     walkingTo: 'Walking to {{place}}',
+  },
+  existing: {
+    title: 'You already have a walk on this route',
+    continue: 'Continue your walk',
+    startNew: 'Start a separate walk',
+    confirmTitle: 'Start a separate walk?',
+    confirmMessage:
+      'Your follow links, journal and stamps stay with your other walk. Your followers will not see the new one until you invite them again.',
+    confirm: 'Set up a new walk',
   },
 };

@@ -138,4 +138,5 @@ export const routes: typeof en.routes = {
       unknown: 'Sin datos',
     },
   },
+  openWalk: 'Abrir tu camino',
 };

@@ -130,6 +130,8 @@ export const walk: typeof en.walk = {
     otherPhone:
       'Termínala allí para conservar sus {{distance}}. Aquí puedes empezar otra cuando quieras.',
     offline: 'Sin conexión. Tu camino se guarda en este móvil y se subirá después.',
+    overdueTitle: 'Tu etapa del {{date}} sigue abierta',
+    overdue: 'Termínala antes de salir, para que hoy tenga su propia etapa.',
   },
   hostels: {
     next: 'Próximo albergue',
@@ -156,6 +158,7 @@ export const walk: typeof en.walk = {
     save: 'Guardar etapa',
     finishes: 'Este es tu destino. Al terminar esta etapa finalizas tu camino.',
     saveAndFinish: 'Guardar y finalizar',
+    saveWithoutFinishing: 'Guardar sin terminar',
   },
   overnight: {
     label: 'Dónde duermes',
@@ -202,5 +205,14 @@ export const walk: typeof en.walk = {
   bar: {
     open: 'Abrir camino: {{title}}, {{detail}}',
     walkingTo: 'Hacia {{place}}',
+  },
+  existing: {
+    title: 'Ya tienes un camino en esta ruta',
+    continue: 'Continuar tu camino',
+    startNew: 'Empezar otro camino',
+    confirmTitle: '¿Empezar otro camino?',
+    confirmMessage:
+      'Tus enlaces de seguimiento, tu diario y tus sellos se quedan en tu otro camino. Tus seguidores no verán el nuevo hasta que vuelvas a invitarlos.',
+    confirm: 'Preparar un camino nuevo',
   },
 };

@@ -138,4 +138,5 @@ export const routes: typeof en.routes = {
       unknown: 'Nessun dato',
     },
   },
+  openWalk: 'Apri il cammino',
 };

@@ -132,6 +132,8 @@ export const walk: typeof en.walk = {
     otherPhone:
       'Terminala lì per conservare i suoi {{distance}}. Qui puoi iniziarne un’altra quando vuoi.',
     offline: 'Nessuna connessione. Il cammino è salvato sul telefono e verrà caricato più tardi.',
+    overdueTitle: 'La tappa del {{date}} è ancora aperta',
+    overdue: 'Concludila prima di partire, così oggi avrà la sua tappa.',
   },
   hostels: {
     next: 'Prossimo ostello',
@@ -158,6 +160,7 @@ export const walk: typeof en.walk = {
     save: 'Salva la tappa',
     finishes: 'Questa è la tua meta. Terminando la tappa concludi il cammino.',
     saveAndFinish: 'Salva e concludi',
+    saveWithoutFinishing: 'Salva senza concludere',
   },
   overnight: {
     label: 'Pernottamento',
@@ -204,5 +207,14 @@ export const walk: typeof en.walk = {
   bar: {
     open: 'Apri il cammino: {{title}}, {{detail}}',
     walkingTo: 'Verso {{place}}',
+  },
+  existing: {
+    title: 'Hai già un cammino su questo percorso',
+    continue: 'Continua il cammino',
+    startNew: 'Inizia un altro cammino',
+    confirmTitle: 'Iniziare un altro cammino?',
+    confirmMessage:
+      'I link per seguirti, il diario e i timbri restano nell’altro cammino. Chi ti segue vedrà quello nuovo solo con un nuovo invito.',
+    confirm: 'Prepara un nuovo cammino',
   },
 };

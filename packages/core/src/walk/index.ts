@@ -1,4 +1,5 @@
 export * from '../tracking';
+export * from './lastKnownKm';
 export * from './openStage';
 export * from './stageEnd';
 export * from './stageLog';

@@ -7,7 +7,7 @@ import {
 } from '../../../../test/utils/generateFixes';
 import { getFrancesRoute } from '../../../../test/utils/francesRoute';
 import { HOUR_MS, MINUTE_MS } from '../common';
-import type { Coordinates } from '../geometry';
+import type { Coordinates, RouteLine } from '../geometry';
 import { addStageFixes, closeStage, createOpenStage, hasLostSignal, pauseStage } from './openStage';
 
 const PORTOMARIN: Coordinates = [-7.6157, 42.8075];
@@ -50,6 +50,18 @@ describe('hasLostSignal', () => {
 describe('addStageFixes', () => {
   it('moves the start to the town that the walker rode to', () => {
     expect(recordLeg(createStopLeg(MINUTE_MS), { start: PORTOMARIN }).startName).toBe('Portomarín');
+  });
+
+  it('keeps the start of a circular route for a first fix on the return leg', () => {
+    const line: RouteLine = [
+      [0, 0, 0, 0],
+      [0.05, 0, 5.6, 0],
+      [0, 0.05, 13.4, 0],
+      [0, 0, 19, 0],
+    ];
+    const fixes = generateFixes([createStopLeg(MINUTE_MS)], { start: [0, 0.002] });
+    const loopStage = { ...stage, startKm: 0, kmAlong: 0 };
+    expect(addStageFixes(loopStage, { ...route, line }, fixes).startKm).toBe(0);
   });
 
   it('keeps the start when the first batch is a long walk', () => {

@@ -1,6 +1,14 @@
 import * as z from 'zod';
 import { getLocalDate, idSchema, localDateSchema, MINUTE_MS, timestampSchema } from '../common';
-import { latitudeSchema, longitudeSchema, projectOntoLine, type Coordinates } from '../geometry';
+import {
+  getCoordinates,
+  getPointAtKm,
+  latitudeSchema,
+  longitudeSchema,
+  measureDistanceM,
+  projectOntoLine,
+  type Coordinates,
+} from '../geometry';
 import { findNearestVillage, type Route } from '../routes';
 import {
   addFixes,
@@ -31,6 +39,8 @@ const MAX_TRAILING_GAP_MS = 20 * MINUTE_MS;
 export const stageEndingSchema = z.object({
   overnightPlace: locationNameSchema,
   endName: locationNameSchema,
+  /** Defaults to the stage's `kmAlong`. */
+  endKm: z.number().nonnegative().optional(),
   finishesWalk: z.boolean(),
 });
 export type StageEnding = z.infer<typeof stageEndingSchema>;
@@ -107,6 +117,11 @@ export function hasLostSignal({ tracker, position }: OpenStage, now: number): bo
   return now - Math.max(tracker.activeSince, position?.recordedAt ?? 0) >= SIGNAL_TIMEOUT_MS;
 }
 
+/** Returns whether the stage was started on a day before that of `now`. */
+export function isStageOverdue({ date }: OpenStage, now: number): boolean {
+  return date < getLocalDate(now);
+}
+
 export function isNearRoute({ offsetM }: { offsetM: number }): boolean {
   return offsetM <= MAX_PROGRESS_OFFSET_M;
 }
@@ -136,7 +151,11 @@ function updatePosition(stage: OpenStage, route: Route, fix: LocationFix): OpenS
 function correctStart(stage: OpenStage, route: Route, firstFix: LocationFix): OpenStage {
   const { kmAlong } = updatePosition(stage, route, firstFix);
   if (Math.abs(kmAlong - stage.startKm) <= MAX_START_DEVIATION_KM) return stage;
-  const village = findNearestVillage(route, [firstFix.lon, firstFix.lat]);
+  const coordinates: Coordinates = [firstFix.lon, firstFix.lat];
+  const expectedStart = getCoordinates(getPointAtKm(route.line, stage.startKm));
+  // At the start of a circular route, a fix can project onto the return leg.
+  if (measureDistanceM(coordinates, expectedStart) <= MAX_START_DEVIATION_KM * 1000) return stage;
+  const village = findNearestVillage(route, coordinates);
   return { ...stage, startKm: kmAlong, startName: village?.name ?? stage.startName };
 }
 

@@ -14,8 +14,10 @@ export const locationNameSchema = createTextSchema(1, MAX_LOCATION_NAME_LENGTH);
 const walkProgressSchema = z.object({
   /** Last known position on the route, rounded with `roundSharedKm`. */
   kmAlong: z.number().nonnegative(),
-  /** Time of the GPS fix that gave `kmAlong`. */
+  /** Time of the latest GPS fix, or the time at which the walker named a distant overnight stop. */
   recordedAt: timestampSchema,
+  /** The latest fix failed `isNearRoute`, so `kmAlong` is where the walker left the route. */
+  isOffRoute: z.boolean().default(false),
 });
 
 const openStageSummarySchema = z.object({
@@ -50,4 +52,11 @@ export function findCurrentWalk(walks: readonly Walk[]): Walk | null {
   const pausedWalks = walks.filter((walk) => walk.status === 'paused');
   const activeWalk = walks.find((walk) => walk.status === 'active');
   return activeWalk ?? maxBy(pausedWalks, (walk) => walk.updatedAt) ?? null;
+}
+
+/** Returns the current walk among those on `routeId`, or else the most recently planned one. */
+export function findUnfinishedWalk(walks: readonly Walk[], routeId: string): Walk | null {
+  const routeWalks = walks.filter((walk) => walk.routeId === routeId);
+  const plannedWalks = routeWalks.filter((walk) => walk.status === 'planned');
+  return findCurrentWalk(routeWalks) ?? maxBy(plannedWalks, (walk) => walk.createdAt) ?? null;
 }

@@ -52,10 +52,10 @@ export function listPopularStarts(route: Route): WalkEndpoint[] {
   return compact([endpoints[0], ...laterStarts]);
 }
 
-export function searchWalkEndpoints(
-  endpoints: readonly WalkEndpoint[],
+export function searchWalkEndpoints<Endpoint extends WalkEndpoint>(
+  endpoints: readonly Endpoint[],
   query: string,
-): WalkEndpoint[] {
+): Endpoint[] {
   const words = foldText(query).split(/[\s'’-]+/);
   return endpoints.filter(({ name }) => words.every((word) => foldText(name).includes(word)));
 }
