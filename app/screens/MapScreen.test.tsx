@@ -1,10 +1,13 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import type { Coordinates } from '@vieira/core';
+import { buildCustomRoute, getDefaultSection, type Coordinates } from '@vieira/core';
 import { createTestServices } from '../../test/utils/createTestServices';
-import { getCatalogStage } from '../../test/utils/guideFixtures';
+import { createDrawnRoute, getCatalogStage } from '../../test/utils/guideFixtures';
 import { renderWithProviders } from '../../test/utils/renderWithProviders';
 import { addWalk, startRuntime, startSession } from '../../test/utils/startRuntime';
+import { startWalker } from '../../test/utils/startWalker';
 import { addPlace } from '../controllers/map/places';
+import { queueRegion } from '../controllers/offlineMaps/regions';
+import { planWalk, startRecording } from '../controllers/walk/walkLifecycle';
 
 const SARRIA: Coordinates = [-7.414, 42.777];
 const MADRID: Coordinates = [-3.704, 40.417];
@@ -126,4 +129,63 @@ it('returns to the map when the open place is deleted elsewhere', async () => {
   const { places } = await openMapDuringWalk({ placeId: 'porch' });
   await act(() => places.deleteRecords(['porch']));
   expect(screen.getByRole('button', { name: /^Change route/ })).toBeOnTheScreen();
+});
+
+describe('Add place here', () => {
+  it("saves a place at the phone's position", async () => {
+    const { services, places } = await openMapDuringWalk();
+    services.location.setAccess('granted');
+    services.location.setPosition(MADRID);
+    await pressButton('Add place here');
+    await userEvent.paste(screen.getByLabelText('Name'), 'Fountain');
+    await pressButton('Save place');
+    expect(places.listRecords()).toContainEqual(
+      expect.objectContaining({ name: 'Fountain', lon: MADRID[0], lat: MADRID[1] }),
+    );
+  });
+
+  it('explains that location is denied', async () => {
+    const { services } = await openMapDuringWalk();
+    services.location.setAccess('denied');
+    await pressButton('Add place here');
+    expect(screen.getByText('Location is not allowed')).toBeOnTheScreen();
+  });
+});
+
+it('renders the fixes of the background on the return to the foreground', async () => {
+  const { services, session, walkDistance } = await startWalker(0.1, createMapServices());
+  await renderWithProviders(session.runtime, 'Tabs', { screen: 'Map' });
+  const getMapPosition = (): unknown => screen.getByTestId('map').props.position;
+  const firstPosition = getMapPosition();
+  act(() => services.device.setForeground(false));
+  await act(() => walkDistance(0.1));
+  expect(getMapPosition()).toEqual(firstPosition);
+  await act(() => Promise.resolve().then(() => services.device.setForeground(true)));
+  expect(getMapPosition()).not.toEqual(firstPosition);
+});
+
+it("lists the current walk's archived route in the picker", async () => {
+  const session = await startSession(createMapServices());
+  const customRoute = { ...createDrawnRoute(session.userId), isArchived: true };
+  const route = buildCustomRoute(customRoute);
+  await session.records.routes.createRecord(customRoute);
+  await startRecording(session, await planWalk(session, route, getDefaultSection(route)));
+  await renderWithProviders(session.runtime, 'Tabs', { screen: 'Map' });
+  await pressButton(/^Change route/);
+  expect(screen.getByRole('radio', { name: /^Samos detour/ })).toBeOnTheScreen();
+});
+
+it('downloads a region again after its route was edited', async () => {
+  const { runtime, records, userId } = await startSession(createMapServices());
+  const editedRoute = createDrawnRoute(userId);
+  const originalRoute = { ...getCatalogStage('ingles', 1).route, id: editedRoute.id };
+  await queueRegion(runtime, originalRoute, {
+    firstStageOrder: 1,
+    lastStageOrder: 1,
+    allowsMobileData: false,
+  });
+  await records.routes.createRecord(editedRoute);
+  await renderWithProviders(runtime, 'OfflineDownloads');
+  await pressButton('Update maps');
+  expect(await screen.findByText('Ready')).toBeOnTheScreen();
 });

@@ -1,13 +1,15 @@
+import { encode } from '@mapbox/polyline';
 import type { Page } from '@playwright/test';
 import { measureDistanceM, type Coordinates } from '@vieira/core';
 import { buildDemoWalk } from '../../dev/seed/buildDemoWalk';
 import { seedPhotos } from '../../dev/seed/seedPhotos';
 import { seedPlaces } from '../../dev/seed/seedPlaces';
-import { seedAccount, seedWalk, type AdminClients } from '../../dev/seed/seedRecords';
+import { seedAccount, seedRecords, seedWalk, type AdminClients } from '../../dev/seed/seedRecords';
 import { findText, pressButton, selectTab } from '../e2e/support/actions';
 import { expect, test } from '../e2e/support/fixtures';
 import { fillShelterForm, pressPin, setAirplaneMode, toggleFilters } from '../e2e/support/map';
 import { setLocationAccess } from '../e2e/support/walking';
+import { createDrawnRoute } from '../utils/guideFixtures';
 import { captureScreen } from './captureScreen';
 
 async function seedWalker(admin: AdminClients) {
@@ -136,4 +138,23 @@ test('downloads', async ({ openApp }) => {
   await captureScreen(page, 'map-download-section');
   await pressButton(page, 'Wait for Wi-Fi');
   await captureScreen(page, 'map-downloads');
+});
+
+test('download of an edited route', async ({ admin, openApp }) => {
+  const account = await seedAccount(admin);
+  const route = createDrawnRoute(account.userId);
+  await seedRecords(admin, 'routes', [route]);
+  const page = await openApp(account);
+  await openProfileLink(page, /^Offline downloads/);
+  await openDownloadSheet(page, /^Samos detour/);
+  await pressButton(page, 'Download');
+  await expect(findText(page, /^Ready$/)).toBeVisible();
+  const line = encode([
+    [42.756, -7.24],
+    [42.777, -7.414],
+  ]);
+  const editedRoute = { ...route, stages: [{ endName: 'Sarria', line }], updatedAt: 2 };
+  await seedRecords(admin, 'routes', [editedRoute]);
+  await expect(findText(page, 'Route changed')).toBeVisible();
+  await captureScreen(page, 'map-downloads-outdated');
 });

@@ -1,9 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { listRangeStages } from '@vieira/core';
-import { useState } from 'react';
+import {
+  getRefusalReason,
+  isRegionOutdated,
+  listRangeStages,
+  type OfflineRegion,
+  type Route,
+} from '@vieira/core';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RegionDownload } from '../../controllers/offlineMaps/downloadState';
-import { allowMobileData, deleteRegion, retryRegion } from '../../controllers/offlineMaps/regions';
+import {
+  allowMobileData,
+  deleteRegion,
+  retryRegion,
+  updateRegion,
+} from '../../controllers/offlineMaps/regions';
+import { showFailure, showToast } from '../../controllers/runtime/toasts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRouteById } from '../../hooks/useRecords';
@@ -53,6 +65,26 @@ function RegionAction({
   );
 }
 
+function OutdatedNotice({ region, route }: { region: OfflineRegion; route: Route }) {
+  const { t } = useTranslation('offlineMaps');
+  const runtime = useRuntime();
+  const update = useAsyncAction(
+    () => updateRegion(runtime, region, route),
+    (error) =>
+      getRefusalReason(error, ['tilePackLimit'])
+        ? showToast(runtime, t('refusal.tilePackLimit'), 'info')
+        : showFailure(runtime, error),
+  );
+  return (
+    <Notice
+      tone="warning"
+      title={t('outdated.title')}
+      message={t('outdated.message')}
+      action={{ label: t('outdated.action'), onPress: update.run }}
+    />
+  );
+}
+
 export function RegionCard({ download }: { download: RegionDownload }) {
   const { region, status } = download;
   const { t } = useTranslation(['offlineMaps', 'common']);
@@ -63,6 +95,7 @@ export function RegionCard({ download }: { download: RegionDownload }) {
   const route = useRouteById(region.routeId);
   const name = route?.name[language] ?? t('region.unknownRoute');
   const stages = route ? listRangeStages(route, region) : [];
+  const isOutdated = useMemo(() => route && isRegionOutdated(region, route), [region, route]);
   const removal = status === 'ready' ? 'deletion' : 'cancellation';
 
   return (
@@ -87,8 +120,14 @@ export function RegionCard({ download }: { download: RegionDownload }) {
           onPress={() => setIsConfirming(true)}
         />
       </Row>
-      <RegionProgress download={download} />
-      <RegionAction download={download} />
+      {route && isOutdated ? (
+        <OutdatedNotice region={region} route={route} />
+      ) : (
+        <>
+          <RegionProgress download={download} />
+          <RegionAction download={download} />
+        </>
+      )}
       <ConfirmSheet
         isDestructive
         isOpen={isConfirming}

@@ -196,3 +196,12 @@ it('refuses a region over the tile pack limit', async () => {
   };
   await expect(queueStages(1, 1, wideRoute)).rejects.toMatchObject({ reason: 'tilePackLimit' });
 });
+
+it('lists no packs until the app is first in the foreground', async () => {
+  const listPacks = jest.spyOn(services.offlineMaps, 'listPacks');
+  services.device.setForeground(false);
+  await restartApp();
+  expect(listPacks).not.toHaveBeenCalled();
+  services.device.setForeground(true);
+  expect(listPacks).toHaveBeenCalledTimes(1);
+});

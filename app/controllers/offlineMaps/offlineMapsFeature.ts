@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit';
+import { keyBy, once } from 'es-toolkit';
 import type { Feature, Runtime } from '../runtime/Runtime';
 import { runInBackground } from '../runtime/toasts';
 import { createDownloadWorker } from './createDownloadWorker';
@@ -9,6 +9,17 @@ async function loadPacks(runtime: Runtime): Promise<void> {
   // Without the list every pack is requested again, and a complete one resolves at once.
   const packs = await runtime.services.offlineMaps.listPacks().catch(() => []);
   getDownloadStore(runtime).setState({ isLoaded: true, packsById: keyBy(packs, ({ id }) => id) });
+}
+
+/** After a process kill, Android starts a short-lived background runtime for each batch of fixes. */
+function loadPacksInForeground(runtime: Runtime): void {
+  const { deviceStore } = runtime;
+  const loadOnce = once(() => runInBackground(runtime, loadPacks(runtime)));
+  const loadIfForeground = () => {
+    if (deviceStore.getState().isForeground) loadOnce();
+  };
+  runtime.addCleanup(deviceStore.subscribe(loadIfForeground));
+  loadIfForeground();
 }
 
 function startDownloadWorker(runtime: Runtime): void {
@@ -37,6 +48,6 @@ export const offlineMapsFeature: Feature = {
   async startRuntime(runtime) {
     startDownloadWorker(runtime);
     await restoreRegions(runtime);
-    runInBackground(runtime, loadPacks(runtime));
+    loadPacksInForeground(runtime);
   },
 };

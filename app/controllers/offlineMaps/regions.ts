@@ -57,6 +57,23 @@ export async function queueRegion(
   await saveRegion(runtime, { ...request, id, routeId: route.id, boxes, createdAt });
 }
 
+/** Replaces the boxes of `region` with those of the edited `route`. May refuse with `tilePackLimit`. */
+export async function updateRegion(
+  runtime: Runtime,
+  region: OfflineRegion,
+  route: Route,
+): Promise<void> {
+  const { regions } = getDownloadStore(runtime).getState();
+  const boxes = listStageBoxes(route, listRangeStages(route, region));
+  const otherRegions = regions.filter(({ id }) => id !== region.id);
+  const reason = findRefusalReason(otherRegions, boxes);
+  if (reason === 'tilePackLimit') {
+    throw createRefusal(reason, `Cannot update offline region ${region.id}: ${reason}`);
+  }
+  await saveRegion(runtime, { ...region, boxes, allowsMobileData: false });
+  retryRegion(runtime, region.id);
+}
+
 export function allowMobileData(runtime: Runtime, region: OfflineRegion): Promise<void> {
   return saveRegion(runtime, { ...region, allowsMobileData: true });
 }

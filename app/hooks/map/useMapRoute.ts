@@ -18,9 +18,13 @@ interface MapRoute {
   selectRoute: (routeId: string) => void;
 }
 
-/** Returns the user's own routes, then the catalog's. */
+/** Returns the current walk's route if it is archived, the user's own routes, then the catalog's. */
 export function useRouteSummaries(): RouteSummary[] {
-  return [...useCustomRoutes(), ...useServices().catalog.listRoutes()];
+  const routes = [...useCustomRoutes(), ...useServices().catalog.listRoutes()];
+  const walkRoute = useRouteById(useCurrentWalk()?.routeId);
+  return walkRoute && !routes.some(({ id }) => id === walkRoute.id)
+    ? [walkRoute, ...routes]
+    : routes;
 }
 
 export function useAvailableRouteIds(): string[] {

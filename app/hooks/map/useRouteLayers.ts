@@ -1,4 +1,4 @@
-import { findStageAtKm, SHARED_KM_STEP, type Route, type Walk } from '@vieira/core';
+import { findStageAtKm, getLastKnownKm, SHARED_KM_STEP, type Route, type Walk } from '@vieira/core';
 import { round } from 'es-toolkit';
 import { useMemo } from 'react';
 import {
@@ -9,7 +9,7 @@ import {
   getSectionCamera,
 } from '../../components/Map/routeLayers';
 import type { MapCamera } from '../../services/map/MapView';
-import { useSessionStore } from '../useSession';
+import { useForegroundSessionStore } from '../useForegroundSessionStore';
 
 export interface DefaultView {
   /** The map returns to `camera` only when this changes, never because the walker moves. */
@@ -19,12 +19,10 @@ export interface DefaultView {
 
 /** Rounded to 100 m, so that the line is not rebuilt for every GPS fix. */
 function useWalkedKm(walk: Walk | null): number | null {
-  const trackedKm = useSessionStore(
+  return useForegroundSessionStore(
     (session) => session.positionStore,
-    ({ position }) =>
-      position && position.walkId === walk?.id ? round(position.kmAlong, 1) : null,
+    ({ position }) => walk && round(getLastKnownKm(walk, position), 1),
   );
-  return walk && (trackedKm ?? walk.progress?.kmAlong ?? walk.startKm);
 }
 
 /** `defaultView` frames the current stage of `walk`, or the whole route without a walk. */

@@ -2,6 +2,7 @@ import Mapbox from '@rnmapbox/maps';
 import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import type * as React from 'react';
 
+import { flushPromises } from '../../../test/utils/flushPromises';
 import { CAMERA_DURATION_MS } from './cameraTarget';
 import { createMapboxMapView } from './createMapboxMapView';
 import type { MapViewProps } from './MapView';
@@ -69,6 +70,12 @@ beforeEach(() => jest.clearAllMocks());
 it('disables telemetry', async () => {
   await renderMap();
   expect(Mapbox.setTelemetryEnabled).toHaveBeenCalledWith(false);
+});
+
+it('makes no telemetry call, which creates a native map, until a map is rendered', async () => {
+  createMapboxMapView('pk.test');
+  await flushPromises();
+  expect(Mapbox.setTelemetryEnabled).not.toHaveBeenCalled();
 });
 
 it('keeps the logo and the attribution above the bottom inset', async () => {

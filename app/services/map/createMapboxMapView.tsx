@@ -1,8 +1,8 @@
 import Mapbox, { type CameraStop } from '@rnmapbox/maps';
 import { DARK_COLORS, type Coordinates } from '@vieira/core';
-import { noop } from 'es-toolkit';
+import { noop, once } from 'es-toolkit';
 import type { Feature, Point } from 'geojson';
-import { useCallback, useRef, useState, type ComponentRef } from 'react';
+import { useCallback, useEffect, useRef, useState, type ComponentRef } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -134,9 +134,14 @@ function MapboxMapView(props: MapViewProps) {
 }
 
 export function createMapboxMapView(accessToken: string): MapView {
-  // On Android, setTelemetryEnabled creates a native map, which requires the token.
-  void Mapbox.setAccessToken(accessToken).then(() => Mapbox.setTelemetryEnabled(false));
-  return MapboxMapView;
+  const tokenRequest = Mapbox.setAccessToken(accessToken);
+  // On Android, setTelemetryEnabled creates a native map, which requires the token. It waits for
+  // the first map, so that a background start of the location task creates none.
+  const disableTelemetry = once(() => tokenRequest.then(() => Mapbox.setTelemetryEnabled(false)));
+  return function ConfiguredMapView(props) {
+    useEffect(() => void disableTelemetry(), []);
+    return <MapboxMapView {...props} />;
+  };
 }
 
 const styles = StyleSheet.create({

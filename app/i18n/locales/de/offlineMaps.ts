@@ -66,4 +66,10 @@ export const offlineMaps: typeof en.offlineMaps = {
     message: 'Was bisher geladen wurde, wird von deinem Handy entfernt.',
     confirm: 'Download stoppen',
   },
+  outdated: {
+    title: 'Route geändert',
+    message:
+      'Du hast die Route nach dem Download bearbeitet. Für Teile davon kann die Karte fehlen.',
+    action: 'Karten aktualisieren',
+  },
 };

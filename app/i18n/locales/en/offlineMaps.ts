@@ -64,4 +64,9 @@ export const offlineMaps = {
     message: 'What it has downloaded so far will be removed from your phone.',
     confirm: 'Stop download',
   },
+  outdated: {
+    title: 'Route changed',
+    message: 'You edited this route after the download, so parts of it may have no map.',
+    action: 'Update maps',
+  },
 };

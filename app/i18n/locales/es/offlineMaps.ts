@@ -66,4 +66,10 @@ export const offlineMaps: typeof en.offlineMaps = {
     message: 'Lo descargado hasta ahora se borrará de tu móvil.',
     confirm: 'Detener descarga',
   },
+  outdated: {
+    title: 'La ruta ha cambiado',
+    message:
+      'Editaste esta ruta después de la descarga, así que puede faltar el mapa de algunos tramos.',
+    action: 'Actualizar mapas',
+  },
 };

@@ -65,4 +65,10 @@ export const offlineMaps: typeof en.offlineMaps = {
     message: 'Quanto scaricato finora verrà rimosso dal telefono.',
     confirm: 'Interrompi il download',
   },
+  outdated: {
+    title: 'Percorso modificato',
+    message:
+      'Hai modificato il percorso dopo il download, quindi alcuni tratti potrebbero essere senza mappa.',
+    action: 'Aggiorna le mappe',
+  },
 };

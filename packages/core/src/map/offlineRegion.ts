@@ -1,4 +1,4 @@
-import { range, round } from 'es-toolkit';
+import { isSubset, range, round } from 'es-toolkit';
 import * as z from 'zod';
 import { idSchema, timestampSchema } from '../common';
 import {
@@ -69,6 +69,12 @@ export function listStageBoxes(route: Route, stages: readonly Stage[]): Bounds[]
 /** Equal boxes have equal ids, so overlapping regions share packs and an edited stage gets a new one. */
 export function getPackId(box: Bounds): string {
   return `box_${box.join('_')}`;
+}
+
+/** Returns whether an edit of `route` gave the stages of `region` boxes that it does not have. */
+export function isRegionOutdated(region: OfflineRegion, route: Route): boolean {
+  const currentBoxes = listStageBoxes(route, listRangeStages(route, region));
+  return !isSubset(region.boxes.map(getPackId), currentBoxes.map(getPackId));
 }
 
 export function estimateDownloadBytes(boxes: readonly Bounds[]): number {
