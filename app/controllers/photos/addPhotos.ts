@@ -1,4 +1,4 @@
-import { getLocalDate, getPhotoPlacement, type PhotoCapture } from '@vieira/core';
+import { getLocalDate, getPhotoPlacement, getWalkDates, type PhotoCapture } from '@vieira/core';
 import type { PickedPhoto } from '../../services/photos/PhotoPicker';
 import type { Session } from '../session/Session';
 import { getRecentPosition } from '../walk/devicePosition';
@@ -27,7 +27,8 @@ async function addPhoto(
   if (!walk) throw new Error(`Walk "${walkId}" does not exist`);
   const now = session.services.clock.getTime();
   const capture = source === 'camera' ? await getCameraCapture(session, now) : picked.capture;
-  const placement = getPhotoPlacement(walk, capture, now, date);
+  const walkDates = getWalkDates(walk, session.records.stageLogs.listRecords());
+  const placement = getPhotoPlacement(walkDates, capture, now, date);
   return importMedia(session, 'photos', picked.uri, (id, size) =>
     session.records.photos.createRecord({ id, walkId, url: null, ...size, ...placement }),
   );

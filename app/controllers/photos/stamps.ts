@@ -1,6 +1,13 @@
-import { findStampPlace, getNearestWalkDate, type StampDetails, type Walk } from '@vieira/core';
+import {
+  findStampPlace,
+  getLastKnownKm,
+  getNearestWalkDate,
+  getWalkDates,
+  type StampDetails,
+  type Walk,
+} from '@vieira/core';
 import { findRoute } from '../session/findRoute';
-import type { Session, WalkPosition } from '../session/Session';
+import type { Session } from '../session/Session';
 import { importMedia } from './importMedia';
 
 interface StampInput {
@@ -12,16 +19,13 @@ interface StampInput {
   photoUri?: string;
 }
 
-export function getLastKnownKm(walk: Walk, position: WalkPosition | null): number {
-  return position?.walkId === walk.id ? position.kmAlong : (walk.progress?.kmAlong ?? walk.startKm);
-}
-
 export function suggestStampDetails(session: Session, walk: Walk): StampDetails {
   const route = findRoute(session, walk.routeId);
   const kmAlong = getLastKnownKm(walk, session.positionStore.getState().position);
+  const walkDates = getWalkDates(walk, session.records.stageLogs.listRecords());
   return {
     place: (route && findStampPlace(route, kmAlong)) ?? walk.startName,
-    date: getNearestWalkDate(walk, session.services.clock.getTime()),
+    date: getNearestWalkDate(walkDates, session.services.clock.getTime()),
   };
 }
 

@@ -2,6 +2,7 @@ import { parseMediaFileId } from '@vieira/core';
 import { onRequest } from 'firebase-functions/https';
 import { isActiveCaller } from '../common/createCallable';
 import type { FunctionServices } from '../FunctionServices';
+import { createMediaErasureTrigger } from './createMediaErasureTrigger';
 import { fetchMediaFile } from './fetchMediaFile';
 
 /** Returns the user id of a `Bearer <ID token>` header, or null if it is invalid or revoked. */
@@ -17,6 +18,8 @@ async function authenticateUser(
 
 export function createMediaFunctions(services: FunctionServices) {
   return {
+    erasePhotoMedia: createMediaErasureTrigger(services, 'photos'),
+    eraseStampMedia: createMediaErasureTrigger(services, 'stamps'),
     /** `GET /media/{fileId}` serves a JPEG to its owner. */
     media: onRequest(async (request, response) => {
       // An HTTP cache would keep the bytes after the photo is deleted.

@@ -1,6 +1,7 @@
 import { getLocalDate } from '../common';
 import type { Coordinates } from '../geometry';
-import type { Walk } from '../walk';
+import { getWalkEndDate } from '../journal/walkSummary';
+import type { StageLog, Walk } from '../walk';
 import type { Photo } from './photo';
 
 /** When and where a photo was taken. */
@@ -11,28 +12,40 @@ export interface PhotoCapture {
   coordinates: Coordinates | null;
 }
 
-/** Returns the day of `walk` that is nearest to the date of `now`. */
-export function getNearestWalkDate({ startDate, finishDate }: Walk, now: number): string {
+/** A walk's first and last day, as the journal shows them. */
+interface WalkDates {
+  startDate: string | null;
+  endDate: string | null;
+}
+
+/** `stageLogs` may include those of other walks. */
+export function getWalkDates(walk: Walk, stageLogs: readonly StageLog[]): WalkDates {
+  const walkLogs = stageLogs.filter(({ walkId }) => walkId === walk.id);
+  return { startDate: walk.startDate, endDate: getWalkEndDate(walk, walkLogs) };
+}
+
+/** Returns the day of a walk that is nearest to the date of `now`. */
+export function getNearestWalkDate({ startDate, endDate }: WalkDates, now: number): string {
   const today = getLocalDate(now);
   if (startDate !== null && today < startDate) return startDate;
-  return finishDate !== null && today > finishDate ? finishDate : today;
+  return endDate !== null && today > endDate ? endDate : today;
 }
 
 /**
- * Returns a new photo's day, time and position. A photo that was not taken during `walk` goes on
+ * Returns a new photo's day, time and position. A photo that was not taken during the walk goes on
  * `fallbackDate` without a position, which could be the walker's home.
  */
 export function getPhotoPlacement(
-  walk: Walk,
+  walkDates: WalkDates,
   capture: PhotoCapture | null,
   now: number,
-  fallbackDate = getNearestWalkDate(walk, now),
+  fallbackDate = getNearestWalkDate(walkDates, now),
 ): Pick<Photo, 'date' | 'takenAt' | 'lon' | 'lat'> {
   const isDuringWalk =
     capture !== null &&
-    walk.startDate !== null &&
-    capture.date >= walk.startDate &&
-    capture.date <= getNearestWalkDate(walk, now);
+    walkDates.startDate !== null &&
+    capture.date >= walkDates.startDate &&
+    capture.date <= getNearestWalkDate(walkDates, now);
   if (!isDuringWalk) return { date: fallbackDate, takenAt: now, lon: null, lat: null };
   const [lon, lat] = capture.coordinates ?? [null, null];
   return { date: capture.date, takenAt: capture.takenAt, lon, lat };
