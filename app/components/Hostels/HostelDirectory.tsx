@@ -32,9 +32,11 @@ const HostelResults = memo(function HostelResults({
   const undatedCount = countHiddenUndatedHostels(route.hostels, filter, today);
   return (
     <Column>
-      <AppText aria-live="polite" variant="caption" color="textMuted">
-        {t('hostels.count', { count: hostels.length })}
-      </AppText>
+      <Column aria-live="polite">
+        <AppText variant="caption" color="textMuted">
+          {t('hostels.count', { count: hostels.length })}
+        </AppText>
+      </Column>
       {undatedCount > 0 && <Notice message={t('hostels.undatedCount', { count: undatedCount })} />}
       {hostels.length === 0 ? (
         <EmptyState

@@ -95,9 +95,11 @@ export function ViewerFooter(props: ViewerFooterProps) {
             isDisabled={index === 0}
             onPress={() => onSelectIndex(index - 1)}
           />
-          <AppText variant="label" color="onPrimary" align="center" isTabular aria-live="polite">
-            {t('viewer.position', { current: index + 1, total: photoCount })}
-          </AppText>
+          <Column aria-live="polite">
+            <AppText variant="label" color="onPrimary" align="center" isTabular>
+              {t('viewer.position', { current: index + 1, total: photoCount })}
+            </AppText>
+          </Column>
           <IconButton
             icon="chevron-forward"
             tone="overlay"
