@@ -49,3 +49,32 @@ it('shows progress on the button while sign-in is slow', async () => {
   await submitForm('anna@example.com');
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeBusy();
 });
+
+it('warns that a code cancels the follow links before it is sent', async () => {
+  await openSignIn();
+  await userEvent.press(screen.getByRole('button', { name: 'Email me a code' }));
+  expect(screen.getByText(/cancels that password and your follow links/)).toBeOnTheScreen();
+});
+
+describe('password reset', () => {
+  async function requestReset(): Promise<void> {
+    await userEvent.press(screen.getByRole('button', { name: 'Forgot your password?' }));
+    await userEvent.paste(screen.getByLabelText('Email'), 'anna@example.com');
+    await userEvent.press(screen.getByRole('button', { name: 'Send reset link' }));
+  }
+
+  it('requests a link and says so', async () => {
+    const { services } = await openSignIn();
+    const sendPasswordReset = jest.spyOn(services.auth, 'sendPasswordReset');
+    await requestReset();
+    expect(sendPasswordReset.mock.lastCall?.[0]).toBe('anna@example.com');
+    expect(screen.getByText(/a link is on its way/)).toBeOnTheScreen();
+  });
+
+  it('reports an unreachable server', async () => {
+    const { services } = await openSignIn();
+    services.auth.sendPasswordReset = () => Promise.reject(new AppError('unavailable', 'down'));
+    await requestReset();
+    expect(screen.getByText(/Vieira cannot be reached/)).toBeOnTheScreen();
+  });
+});

@@ -117,7 +117,9 @@ describe('when a code first proves an unverified address', () => {
   beforeEach(async () => {
     ({ userId } = await seedAccount(services, { email: EMAIL, visibleOnTrail: true }));
     await services.auth.updateUser(userId, { emailVerified: false });
-    await services.firestore.doc('followInvites/earlier').set({ ownerId: userId, deleted: false });
+    await services.firestore
+      .doc('followInvites/earlier')
+      .set({ ownerId: userId, deleted: false, status: 'active', updatedAt: 1 });
     await redeemCode(await requestCode());
   });
 
@@ -126,8 +128,9 @@ describe('when a code first proves an unverified address', () => {
     expect(await isActiveCaller(services, { uid: userId, token })).toBe(false);
   });
 
-  it('deletes the earlier follow links', async () => {
-    expect((await services.firestore.doc('followInvites/earlier').get()).get('deleted')).toBe(true);
+  it('keeps the earlier follow links as revoked, with a higher version', async () => {
+    const invite = await services.firestore.doc('followInvites/earlier').get();
+    expect(invite.data()).toMatchObject({ deleted: false, status: 'revoked', updatedAt: 2 });
   });
 
   it('turns the Trail visibility off', async () => {

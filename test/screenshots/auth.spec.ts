@@ -26,6 +26,9 @@ test('password forms', async ({ openApp }) => {
   await selectTab(page, 'Profile');
   await pressButton(page, 'Sign in');
   await captureScreen(page, 'auth-sign-in');
+  await pressButton(page, 'Email me a code');
+  await captureScreen(page, 'auth-code-request');
+  await pressButton(page, 'Back to sign-in');
   await pressButton(page, 'Create an account');
   await pressButton(page, 'Create account');
   await captureScreen(page, 'auth-sign-up-invalid');

@@ -52,7 +52,12 @@ test('pending uploads', async ({ openApp, admin }) => {
     await queue?.enqueueOperation({ key: 'malformed', type: 'createPost', payload: null });
     await queue?.flushOperations();
     services.connectivity.setOnline(false);
-    for (const [index, collection] of ['stageLogs', 'photos', 'photos', 'stamps'].entries()) {
+    for (const [index, collection] of [
+      'stageLogs',
+      'photos',
+      'photos',
+      'followInvites',
+    ].entries()) {
       const id = String(index);
       await queue?.enqueueOperation({ key: id, type: 'uploadRecord', payload: { collection, id } });
     }

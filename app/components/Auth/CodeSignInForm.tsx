@@ -8,7 +8,7 @@ import {
 } from '../../controllers/profile/codeSignIn';
 import { useEmailForm } from '../../hooks/auth/useEmailForm';
 import { useRuntime } from '../../hooks/useRuntime';
-import { Card } from '../Common';
+import { Card, Notice } from '../Common';
 import { BackToSignInButton, EmailField, SubmitButton } from './AuthFields';
 import type { AuthFormProps } from './authMode';
 import { CodeEntryForm } from './CodeEntryForm';
@@ -38,6 +38,16 @@ export function CodeSignInForm({ initialEmail, onModeChange }: AuthFormProps) {
         {recipient === null ? (
           <>
             <EmailField control={control} name="email" onSubmitEditing={submission.run} />
+            <Notice
+              tone="warning"
+              icon="key"
+              title={t('code.passwordTitle')}
+              message={t('code.passwordWarning')}
+              action={{
+                label: t('code.resetInstead'),
+                onPress: () => onModeChange('reset', getValues('email')),
+              }}
+            />
             <SubmitButton label={t('code.send')} submission={submission} />
           </>
         ) : (

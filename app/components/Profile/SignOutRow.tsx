@@ -10,12 +10,15 @@ import { ConfirmSheet, ListRow, Notice } from '../Common';
 
 function SignOutWarnings({ session }: { session: Session }) {
   const { t } = useTranslation('profile');
-  const { itemCount } = usePendingUploads(session);
+  const { itemCount, hasQueuedRevocation } = usePendingUploads(session);
   const walk = useCurrentWalk();
   const isOnline = useIsOnline();
   const isOnTrail = useUser()?.visibleOnTrail === true && walk !== null;
   return (
     <>
+      {hasQueuedRevocation && (
+        <Notice tone="danger" icon="link" message={t('signOut.queuedRevocation')} />
+      )}
       {isOnTrail && !isOnline && <Notice icon="eye" message={t('signOut.stillVisible')} />}
       {walk?.openStage && <Notice tone="warning" icon="walk" message={t('signOut.openStage')} />}
       {itemCount > 0 && (

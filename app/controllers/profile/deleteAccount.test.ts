@@ -94,6 +94,20 @@ it('clears the phone at the next start when the outcome was unknown', async () =
   expect(await listUserKeys()).toEqual([]);
 });
 
+describe('when Auth ends the session', () => {
+  it('clears the storage of an account that another phone deleted', async () => {
+    confirmDeletion();
+    await services.auth.signOut();
+    expect(await listUserKeys()).toEqual([]);
+  });
+
+  it('keeps the records of an account that still exists', async () => {
+    services.functionClient.setHandler(getDeletionStatusCallable, () => ({ isDeleted: false }));
+    await services.auth.signOut();
+    expect(await listUserKeys()).toContainEqual(expect.stringContaining('records/walks'));
+  });
+});
+
 describe('during a stage', () => {
   beforeEach(async () => {
     await startFrancesWalk(session);

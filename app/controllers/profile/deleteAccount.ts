@@ -3,13 +3,13 @@ import * as z from 'zod';
 import type { Account } from '../../services/auth/AuthService';
 import { eraseUserFiles } from '../photos/localMedia';
 import type { Runtime } from '../runtime/Runtime';
-import { showToast } from '../runtime/toasts';
+import { runInBackground, showToast } from '../runtime/toasts';
 import { getUserStorage } from '../session/openSession';
 import type { Session } from '../session/Session';
 import { signOut } from '../session/sessionLifecycle';
 import { redeemSignInCode } from './codeSignIn';
 
-/** Holds the id of each account whose deletion was requested and whose local copy remains. */
+/** Holds the id of each account that may have been deleted and whose local copy remains. */
 const REQUEST_KEY_PREFIX = 'deletionRequests/';
 
 export type Credential = { password: string } | { code: string };
@@ -21,11 +21,14 @@ async function reauthenticate(session: Session, credential: Credential): Promise
   return services.auth.signInWithCustomToken(customToken);
 }
 
-/** Returns false when the server cannot be reached. */
-function isDeletionConfirmed({ services }: Runtime, userId: string): Promise<boolean> {
+/** Returns `unknown` when the server cannot be reached. */
+function fetchAccountStatus(
+  { services }: Runtime,
+  userId: string,
+): Promise<'deleted' | 'existing' | 'unknown'> {
   return services.functionClient.callFunction(getDeletionStatusCallable, { userId }).then(
-    ({ isDeleted }) => isDeleted,
-    () => false,
+    ({ isDeleted }) => (isDeleted ? 'deleted' : 'existing'),
+    () => 'unknown',
   );
 }
 
@@ -50,7 +53,7 @@ export async function deleteAccount(session: Session, credential: Credential): P
   try {
     await services.functionClient.callFunction(deleteAccountCallable, {});
   } catch (error) {
-    if (!(await isDeletionConfirmed(runtime, userId))) throw error;
+    if ((await fetchAccountStatus(runtime, userId)) !== 'deleted') throw error;
   }
   await eraseLocalAccount(runtime, userId);
 }
@@ -59,6 +62,27 @@ export async function deleteAccount(session: Session, credential: Credential): P
 export async function completeInterruptedDeletions(runtime: Runtime): Promise<void> {
   for (const userId of await runtime.storage.readValues(REQUEST_KEY_PREFIX, z.string())) {
     await runtime.waitUntilReady();
-    if (await isDeletionConfirmed(runtime, userId)) await eraseLocalAccount(runtime, userId);
+    const status = await fetchAccountStatus(runtime, userId);
+    const isSignedIn = runtime.sessionStore.getState().session?.userId === userId;
+    if (status === 'deleted') {
+      await eraseLocalAccount(runtime, userId);
+    } else if (status === 'existing' && isSignedIn) {
+      // `watchRemoteDeletion` detects a later deletion.
+      await runtime.storage.removeValue(REQUEST_KEY_PREFIX + userId);
+    }
   }
+}
+
+/** When Auth ends the session, asks the server whether another phone deleted the account. */
+export function watchRemoteDeletion(session: Session): void {
+  const { runtime, services, userId } = session;
+  async function checkDeletion(): Promise<void> {
+    await runtime.storage.writeValue(REQUEST_KEY_PREFIX + userId, userId);
+    await completeInterruptedDeletions(runtime);
+  }
+  session.addCleanup(
+    services.auth.subscribe((account) => {
+      if (account === null) runInBackground(runtime, checkDeletion());
+    }),
+  );
 }

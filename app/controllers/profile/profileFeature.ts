@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import type { Feature, Runtime } from '../runtime/Runtime';
 import { watchWhileConnected } from '../sync/watchWhileConnected';
-import { completeInterruptedDeletions } from './deleteAccount';
+import { completeInterruptedDeletions, watchRemoteDeletion } from './deleteAccount';
 import { completeUnfinishedPurchases } from './purchases';
 
 /** Runs `task` each time the app is online in the foreground again. Returns the stop function. */
@@ -17,6 +17,7 @@ export const profileFeature: Feature = {
     runtime.addCleanup(runWhenConnected(runtime, () => completeInterruptedDeletions(runtime)));
   },
   startSession(session) {
+    watchRemoteDeletion(session);
     session.addCleanup(
       runWhenConnected(session.runtime, () => completeUnfinishedPurchases(session)),
     );

@@ -16,10 +16,13 @@ export function usePendingUploads({ queue, runtime, storage }: Session) {
   return useMemo(() => {
     const operations = [...operationsByKey.values()];
     const [failed, waiting] = partition(operations, ({ hasFailed }) => hasFailed);
+    const groups = groupUploads(operations);
     return {
       failedGroups: groupUploads(failed),
       waitingGroups: groupUploads(waiting),
-      itemCount: countUploadItems(groupUploads(operations)),
+      itemCount: countUploadItems(groups),
+      // A phone uploads an invite only to revoke or delete it, also when its walk is deleted.
+      hasQueuedRevocation: groups.some(({ category }) => category === 'followInvites'),
       unreadableCount,
     };
   }, [operationsByKey, unreadableCount]);

@@ -13,8 +13,13 @@ async function revokeSharing({ firestore }: FunctionServices, ownerId: string): 
   const user = await firestore.collection('users').doc(ownerId).get();
   const invites = await firestore.collection('followInvites').where('ownerId', '==', ownerId).get();
   const batch = firestore.batch();
-  for (const { ref } of invites.docs) {
-    batch.set(ref, { ownerId, deleted: true, syncedAt: FieldValue.serverTimestamp() });
+  for (const invite of invites.docs.filter((snapshot) => snapshot.get('status') === 'active')) {
+    batch.update(invite.ref, {
+      status: 'revoked',
+      // A phone keeps its own copy unless the server's has a higher `updatedAt`.
+      updatedAt: FieldValue.increment(1),
+      syncedAt: FieldValue.serverTimestamp(),
+    });
   }
   if (user.exists) batch.update(user.ref, { visibleOnTrail: false });
   batch.delete(firestore.collection('presence').doc(ownerId));

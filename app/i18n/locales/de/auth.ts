@@ -57,6 +57,10 @@ export const auth: typeof en.auth = {
     revokedMessage:
       'Diese E-Mail war noch nie bestätigt, also hätte jeder sie registrieren können. Das bisherige Passwort und die Begleiter-Links gelten nicht mehr, andere Handys sind abgemeldet und andere Pilger sehen dich nicht. Dein Tagebuch ist unverändert.',
     continue: 'Weiter',
+    passwordTitle: 'Mit Passwort registriert?',
+    passwordWarning:
+      'Dein erster Code macht das Passwort und deine Begleiter-Links ungültig und meldet deine anderen Handys ab. Setzt du das Passwort zurück, bleiben die Links gültig.',
+    resetInstead: 'Passwort zurücksetzen',
   },
   legal: {
     consent:

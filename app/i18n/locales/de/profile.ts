@@ -46,6 +46,8 @@ export const profile: typeof en.profile = {
       '{{count}} Einträge sind nur auf diesem Handy. Sie werden bei der nächsten Anmeldung hier hochgeladen und gehen verloren, wenn du die App löschst.',
     stillVisible:
       'Ohne Empfang bleibt deine letzte grobe Position bis zu 12 Stunden für andere Pilger sichtbar.',
+    queuedRevocation:
+      'Ein entfernter Begleiter-Link funktioniert vielleicht noch. Er endet erst, wenn dieses Handy online ist und du angemeldet bist.',
   },
   uploads: {
     title: 'Offene Uploads',

@@ -53,6 +53,10 @@ export const auth = {
     revokedMessage:
       'This email had never been confirmed, so anyone could have registered it. The earlier password and follow links no longer work, other phones are signed out, and you are hidden from other pilgrims. Your journal is unchanged.',
     continue: 'Continue',
+    passwordTitle: 'Signed up with a password?',
+    passwordWarning:
+      'Your first code cancels that password and your follow links, and signs out your other phones. A password reset keeps your links.',
+    resetInstead: 'Reset my password',
   },
   legal: {
     consent:

@@ -44,6 +44,8 @@ export const profile = {
       '{{count}} items are only on this phone. They upload when you sign in here again, and are lost if you remove the app.',
     stillVisible:
       'Without signal, your last rough position stays visible to other pilgrims for up to 12 hours.',
+    queuedRevocation:
+      'A follow link that you removed may still work. It stops once this phone is online while you are signed in.',
   },
   uploads: {
     title: 'Pending uploads',

@@ -56,6 +56,10 @@ export const auth: typeof en.auth = {
     revokedMessage:
       'Este correo nunca se había confirmado, así que cualquiera pudo registrarlo. La contraseña y los enlaces de seguimiento anteriores ya no sirven, se ha cerrado la sesión en otros móviles y los demás peregrinos no te ven. Tu diario sigue igual.',
     continue: 'Continuar',
+    passwordTitle: '¿Te registraste con contraseña?',
+    passwordWarning:
+      'Tu primer código anula esa contraseña y tus enlaces de seguimiento, y cierra la sesión en tus otros teléfonos. Si restableces la contraseña, conservas los enlaces.',
+    resetInstead: 'Restablecer mi contraseña',
   },
   legal: {
     consent:

@@ -46,6 +46,8 @@ export const profile: typeof en.profile = {
       '{{count}} elementos solo están en este móvil. Se subirán cuando vuelvas a entrar aquí y se perderán si borras la app.',
     stillVisible:
       'Sin cobertura, tu última posición aproximada sigue visible para otros peregrinos hasta 12 horas.',
+    queuedRevocation:
+      'Un enlace de seguimiento que quitaste puede seguir funcionando. Dejará de hacerlo cuando este teléfono tenga conexión con tu sesión iniciada.',
   },
   uploads: {
     title: 'Subidas pendientes',

@@ -56,6 +56,10 @@ export const auth: typeof en.auth = {
     revokedMessage:
       'Questa email non era mai stata confermata, quindi chiunque poteva averla registrata. La password e i link per seguirti precedenti non funzionano più, gli altri telefoni sono disconnessi e gli altri pellegrini non ti vedono. Il tuo diario è intatto.',
     continue: 'Continua',
+    passwordTitle: 'Hai creato l’account con una password?',
+    passwordWarning:
+      'Il primo codice annulla quella password e i link per seguirti, e scollega gli altri telefoni. Se reimposti la password, i link restano validi.',
+    resetInstead: 'Reimposta la password',
   },
   legal: {
     consent:

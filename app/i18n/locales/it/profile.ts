@@ -46,6 +46,8 @@ export const profile: typeof en.profile = {
       '{{count}} elementi sono solo su questo telefono. Saranno caricati quando rientri da qui e andranno persi se rimuovi l’app.',
     stillVisible:
       'Senza segnale, la tua ultima posizione indicativa resta visibile agli altri pellegrini fino a 12 ore.',
+    queuedRevocation:
+      'Un link che hai rimosso potrebbe funzionare ancora. Smetterà quando questo telefono sarà online con il tuo account.',
   },
   uploads: {
     title: 'Caricamenti in attesa',
