@@ -2,8 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { isRouteLocked, UNLIMITED_PRODUCT_ID } from '@vieira/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { usePurchaseActions } from '../../hooks/purchases/usePurchaseActions';
 import { useStoreProducts } from '../../hooks/purchases/useStoreProducts';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
 import { useUser } from '../../hooks/useSession';
 import { Button, Column, Sheet, Skeleton, type SheetControl } from '../Common';
@@ -12,6 +14,9 @@ import { PaidRouteCover } from './PaidRouteCover';
 import { PurchaseNotice } from './PurchaseNotice';
 import { RouteBenefits } from './RouteBenefits';
 import { StoreProblem } from './StoreProblem';
+
+/** In a lower window, the cover would push the purchase button out of view. */
+const MIN_WINDOW_HEIGHT_FOR_COVER = 720;
 
 interface UnlockSheetProps extends SheetControl {
   routeId: string;
@@ -22,6 +27,8 @@ interface UnlockSheetProps extends SheetControl {
 export function UnlockSheet({ routeId, isOpen, onClose, onUnlocked }: UnlockSheetProps) {
   const { t } = useTranslation('purchases');
   const { catalog } = useServices();
+  const { language } = useFormatter();
+  const hasCover = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_COVER;
   const user = useUser();
   const isFocused = useIsFocused();
   const { status, products, reload } = useStoreProducts(isOpen);
@@ -50,8 +57,13 @@ export function UnlockSheet({ routeId, isOpen, onClose, onUnlocked }: UnlockShee
   }, [isOpen, isFocused, isUnlocked]);
 
   return (
-    <Sheet isOpen={isOpen} onClose={closeSheet} title={t('unlockTitle')} subtitle={t('oneTime')}>
-      {route && <PaidRouteCover route={route} />}
+    <Sheet
+      isOpen={isOpen}
+      onClose={closeSheet}
+      title={route && !hasCover ? route.name[language] : t('unlockTitle')}
+      subtitle={t('oneTime')}
+    >
+      {route && hasCover && <PaidRouteCover route={route} />}
       <RouteBenefits />
       {status === 'loading' && <Skeleton height={250} />}
       <StoreProblem status={status} onRetry={reload} />
