@@ -61,7 +61,6 @@ runScript(async () => {
   checkPrerequisites();
   await checkPortsAreFree();
 
-  await waitForExit(startProcess('npm', ['run', '--silent', 'build:catalog']));
   const functionsBuild = await createBuildContext(DEV_FUNCTIONS_BUILD_OPTIONS);
   await Promise.all([buildBasemap(findContentDirectory()), functionsBuild.rebuild()]);
   await functionsBuild.watch();
