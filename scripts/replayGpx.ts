@@ -2,8 +2,8 @@
 import {
   addFixes,
   createTracker,
-  finishTracker,
   parseGpx,
+  pauseTracker,
   splitTrackSegments,
   summarizeTracker,
   type LocationFix,
@@ -29,7 +29,7 @@ function readFixes(bytes: Uint8Array): LocationFix[] {
 
 void runGpxCommand((bytes) => {
   const replayed = addFixes(createTracker(0), readFixes(bytes));
-  const finished = finishTracker(replayed.state);
+  const finished = pauseTracker(replayed.state);
   const points = [...replayed.points, ...finished.points];
   const { distanceKm, ascentM } = summarizeTracker(finished.state);
   return {

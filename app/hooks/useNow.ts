@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@vieira/core';
+import { getLocalDate, MINUTE_MS } from '@vieira/core';
 import { useEffect, useState } from 'react';
 import { useRuntime } from './useRuntime';
 
@@ -21,4 +21,9 @@ export function useNow(intervalMs = MINUTE_MS / 2): number {
   }, [clock, deviceStore, intervalMs]);
 
   return now;
+}
+
+/** Returns the phone's calendar date, refreshed as `useNow` is. */
+export function useToday(intervalMs?: number): string {
+  return getLocalDate(useNow(intervalMs));
 }

@@ -15,7 +15,7 @@ import {
 } from '../components/Common';
 import { ScallopMark } from '../components/Covers/ScallopMark';
 import { useOpenLegalPage } from '../hooks/profile/useOpenLegalPage';
-import { useOpenUrl } from '../hooks/routes/useOpenUrl';
+import { useOpenUrl } from '../hooks/useOpenUrl';
 import { useServices } from '../hooks/useRuntime';
 import { useTheme } from '../hooks/useTheme';
 

@@ -1,5 +1,4 @@
 import { getLocalDate, type Person } from '@vieira/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
@@ -8,18 +7,19 @@ import {
   ConfirmSheet,
   EmptyState,
   ListCard,
+  ListPlaceholder,
   ListRow,
   OfflineBanner,
   Screen,
   ScreenHeader,
   ScreenScroll,
 } from '../components/Common';
-import { ListPlaceholder } from '../components/Trail/ListPlaceholder';
 import { setUserBlocked, watchBlocks } from '../controllers/connections/moderation';
 import { useBlockedPeople } from '../hooks/connections/useBlockedPeople';
-import { useListener } from '../hooks/trail/useListener';
 import { useFormatter } from '../hooks/useFormatter';
+import { useListener } from '../hooks/useListener';
 import { useSession } from '../hooks/useSession';
+import { useSheetItem } from '../hooks/useSheetItem';
 
 function BlockedPeopleList({ onUnblock }: { onUnblock: (person: Person) => void }) {
   const { t } = useTranslation('connections');
@@ -78,21 +78,18 @@ function BlockedPeopleList({ onUnblock }: { onUnblock: (person: Person) => void 
 export function BlockedPeopleScreen() {
   const { t } = useTranslation('connections');
   const session = useSession();
-  const [confirmation, setConfirmation] = useState<{ person: Person; isOpen: boolean } | null>(
-    null,
-  );
+  const { item: person, openSheet, sheetControl } = useSheetItem<Person>();
 
   return (
     <Screen header={<ScreenHeader dismissal="back" title={t('blocked.title')} />}>
-      <BlockedPeopleList onUnblock={(person) => setConfirmation({ person, isOpen: true })} />
-      {session && confirmation && (
+      <BlockedPeopleList onUnblock={openSheet} />
+      {session && person && (
         <ConfirmSheet
-          isOpen={confirmation.isOpen}
-          onClose={() => setConfirmation({ ...confirmation, isOpen: false })}
-          title={t('blocked.unblockTitle', { name: confirmation.person.displayName })}
+          {...sheetControl}
+          title={t('blocked.unblockTitle', { name: person.displayName })}
           message={t('blocked.unblockMessage')}
           confirmLabel={t('blocked.unblock')}
-          onConfirm={() => setUserBlocked(session, confirmation.person, false)}
+          onConfirm={() => setUserBlocked(session, person, false)}
         />
       )}
     </Screen>

@@ -12,7 +12,7 @@ import {
 import { ConnectedPanel } from '../components/Connections/ConnectedPanel';
 import { MyCodePanel } from '../components/Connections/MyCodePanel';
 import { ScanPanel } from '../components/Connections/ScanPanel';
-import { requestPushPermission } from '../controllers/followers/pushRegistration';
+import { requestPushPermission } from '../controllers/push/pushRegistration';
 import { runInBackground } from '../controllers/runtime/toasts';
 import { useSession, useUser } from '../hooks/useSession';
 import type { ScreenProps } from '../navigation/types';

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
+  ListPlaceholder,
   MissingContentScreen,
   Screen,
   ScreenHeader,
   ScreenScroll,
 } from '../components/Common';
 import { ConversationView } from '../components/Connections/ConversationView';
-import { ListPlaceholder } from '../components/Trail/ListPlaceholder';
 import { useConversations, useConversationsStatus } from '../hooks/connections/useConversations';
 import { useSession } from '../hooks/useSession';
 import type { ScreenProps } from '../navigation/types';

@@ -10,9 +10,9 @@ import {
   ScreenHeader,
   ScreenScroll,
   SectionHeader,
+  SessionGate,
 } from '../components/Common';
 import { ConfirmDeletionSheet } from '../components/Profile/ConfirmDeletionSheet';
-import { SessionGate } from '../components/Profile/SessionGate';
 import type { Session } from '../controllers/session/Session';
 import { useIsOnline } from '../hooks/useRuntime';
 

@@ -1,11 +1,10 @@
 import type { Walk } from '@vieira/core';
 import { useTranslation } from 'react-i18next';
-import { MissingContentScreen } from '../components/Common';
-import { DraftLoadingScreen } from '../components/Journal/DraftLoadingScreen';
+import { DraftLoadingScreen, MissingContentScreen } from '../components/Common';
 import { EntryForm } from '../components/Journal/EntryForm';
 import { openEntryDraft } from '../controllers/journal/entryDrafts';
 import type { Session } from '../controllers/session/Session';
-import { useLoadedValue } from '../hooks/journal/useLoadedValue';
+import { useLoadedValue } from '../hooks/useLoadedValue';
 import { useRecord } from '../hooks/useRecords';
 import { useSession } from '../hooks/useSession';
 import type { ScreenProps, StackParamList } from '../navigation/types';

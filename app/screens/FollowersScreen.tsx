@@ -14,10 +14,10 @@ import {
   Skeleton,
 } from '../components/Common';
 import { CreateInviteSheet } from '../components/Followers/CreateInviteSheet';
+import { FollowerAccessCard } from '../components/Followers/FollowerAccessCard';
 import { FollowLinkSheet } from '../components/Followers/FollowLinkSheet';
 import { InviteList } from '../components/Followers/InviteList';
 import { NotificationNotice } from '../components/Followers/NotificationNotice';
-import { VisibilityCard } from '../components/Followers/VisibilityCard';
 import { useInvites } from '../hooks/followers/useInvites';
 import { useFormatter } from '../hooks/useFormatter';
 import { useIsRestoring, useRecord, useRouteById } from '../hooks/useRecords';
@@ -90,7 +90,7 @@ export function FollowersScreen({ route: { params } }: ScreenProps<'Followers'>)
         {followerCount > 0 && walk.status !== 'finished' && (
           <NotificationNotice session={session} />
         )}
-        <VisibilityCard />
+        <FollowerAccessCard />
       </ScreenScroll>
       <CreateInviteSheet
         session={session}

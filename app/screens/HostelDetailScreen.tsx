@@ -18,8 +18,8 @@ import { HostelMap } from '../components/Hostels/HostelMap';
 import { HostelStatusPill } from '../components/Hostels/HostelStatusPill';
 import { OpenPeriodCard } from '../components/Hostels/OpenPeriodCard';
 import { RouteAccessGuard } from '../components/Routes/RouteAccessGuard';
-import { useOpenUrl } from '../hooks/routes/useOpenUrl';
 import { useFormatter } from '../hooks/useFormatter';
+import { useOpenUrl } from '../hooks/useOpenUrl';
 import type { ScreenProps } from '../navigation/types';
 
 function HostelDetail({ route, hostel }: { route: Route; hostel: Hostel }) {

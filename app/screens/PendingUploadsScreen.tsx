@@ -10,9 +10,9 @@ import {
   ScreenHeader,
   ScreenScroll,
   SectionHeader,
+  SessionGate,
 } from '../components/Common';
 import { FailedUploadCard } from '../components/Profile/FailedUploadCard';
-import { SessionGate } from '../components/Profile/SessionGate';
 import { UploadGroupRow } from '../components/Profile/UploadGroupRow';
 import type { Session } from '../controllers/session/Session';
 import { usePendingUploads } from '../hooks/profile/usePendingUploads';

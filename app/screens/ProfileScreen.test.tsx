@@ -39,7 +39,7 @@ it('refuses a display name of one character', async () => {
 
 it('saves the Trail visibility', async () => {
   await openProfile();
-  await fireEventAsync(screen.getByLabelText('Visible to other pilgrims'), 'valueChange', true);
+  await fireEventAsync(screen.getByLabelText('Show me on the Trail'), 'valueChange', true);
   expect(getServerUser()?.visibleOnTrail).toBe(true);
 });
 

@@ -17,7 +17,14 @@ import { WalkerCard } from '../components/Profile/WalkerCard';
 import { useSession } from '../hooks/useSession';
 
 export function ProfileScreen() {
-  const { t } = useTranslation(['profile', 'purchases', 'common']);
+  const { t } = useTranslation([
+    'profile',
+    'purchases',
+    'common',
+    'connections',
+    'offlineMaps',
+    'map',
+  ]);
   const navigation = useNavigation();
   const session = useSession();
 
@@ -42,7 +49,7 @@ export function ProfileScreen() {
             <ListRow
               icon="hand-left"
               tone="warning"
-              title={t('links.blocked')}
+              title={t('connections:blocked.title')}
               onPress={() => navigation.navigate('BlockedPeople')}
             />
           )}
@@ -53,15 +60,15 @@ export function ProfileScreen() {
           <ListRow
             icon="download"
             tone="info"
-            title={t('links.downloads')}
-            subtitle={t('links.downloadsDetail')}
+            title={t('offlineMaps:title')}
+            subtitle={t('offlineMaps:subtitle')}
             onPress={() => navigation.navigate('OfflineDownloads')}
           />
           {session && (
             <ListRow
               icon="location"
               tone="warning"
-              title={t('links.places')}
+              title={t('map:list.title')}
               subtitle={t('links.placesDetail')}
               onPress={() => navigation.navigate('MyPlaces')}
             />

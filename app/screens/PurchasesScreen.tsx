@@ -16,15 +16,15 @@ import { PurchaseNotice } from '../components/Purchases/PurchaseNotice';
 import { RouteBenefits } from '../components/Purchases/RouteBenefits';
 import { StoreProblem } from '../components/Purchases/StoreProblem';
 import { UnlimitedBanner } from '../components/Purchases/UnlimitedBanner';
+import { useEntitlements } from '../hooks/purchases/useEntitlements';
 import { usePurchaseActions } from '../hooks/purchases/usePurchaseActions';
 import { useStoreProducts } from '../hooks/purchases/useStoreProducts';
 import { useServices } from '../hooks/useRuntime';
-import { useUser } from '../hooks/useSession';
 
 export function PurchasesScreen() {
   const { t } = useTranslation('purchases');
   const { catalog } = useServices();
-  const entitlements = useUser()?.entitlements ?? [];
+  const entitlements = useEntitlements();
   const { status, products, reload } = useStoreProducts();
   const actions = usePurchaseActions();
 
@@ -49,7 +49,7 @@ export function PurchasesScreen() {
       header={<ScreenHeader dismissal="back" title={t('title')} subtitle={t('subtitle')} />}
       footer={
         <Column gap="sm" fill>
-          {actions.problem && <PurchaseNotice outcome={actions.problem} />}
+          {actions.failedOutcome && <PurchaseNotice outcome={actions.failedOutcome} />}
           <Button
             variant="tonal"
             icon="refresh"

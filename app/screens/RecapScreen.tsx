@@ -11,7 +11,7 @@ import {
   MissingContentScreen,
   SectionHeader,
 } from '../components/Common';
-import { CoverCaption } from '../components/Journal/CoverCaption';
+import { CoverCaption } from '../components/Covers/CoverCaption';
 import { PhotoStrip } from '../components/Journal/PhotoStrip';
 import { WalkCover } from '../components/Photos/WalkCover';
 import { RecapHighlights } from '../components/Recap/RecapHighlights';

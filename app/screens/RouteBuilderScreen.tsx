@@ -7,14 +7,13 @@ import { getDraftCamera } from '../components/Builder/draftLayers';
 import { GpxImportStatus } from '../components/Builder/GpxImportStatus';
 import { SaveRouteSheet } from '../components/Builder/SaveRouteSheet';
 import { StageSheet } from '../components/Builder/StageSheet';
-import { IconButton, Screen, ScreenHeader } from '../components/Common';
-import { DraftLoadingScreen } from '../components/Journal/DraftLoadingScreen';
+import { DraftLoadingScreen, IconButton, Screen, ScreenHeader } from '../components/Common';
 import { openRouteEditor, type RouteEditor } from '../controllers/customRoutes/openRouteEditor';
 import { useGpxImport } from '../hooks/builder/useGpxImport';
 import { useRouteBuilder } from '../hooks/builder/useRouteBuilder';
-import { useLoadedValue } from '../hooks/journal/useLoadedValue';
 import { useFormatter } from '../hooks/useFormatter';
 import { useLayoutSize } from '../hooks/useLayoutSize';
+import { useLoadedValue } from '../hooks/useLoadedValue';
 import { useRuntime } from '../hooks/useRuntime';
 import type { ScreenProps } from '../navigation/types';
 

@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Screen, ScreenHeader } from '../components/Common';
 import { UnlockSheet } from '../components/Purchases/UnlockSheet';
 import { RouteList } from '../components/Routes/RouteList';
+import { useSheetItem } from '../hooks/useSheetItem';
 
 export function RoutesScreen() {
   const { t } = useTranslation(['routes', 'common']);
   const navigation = useNavigation();
-  // `routeId` outlives `isOpen`, so that the sheet keeps its content while it closes.
-  const [unlockSheet, setUnlockSheet] = useState<{ routeId: string; isOpen: boolean } | null>(null);
+  const { item: lockedRouteId, openSheet, sheetControl } = useSheetItem<string>();
   const openRoute = (routeId: string) => navigation.navigate('RouteDetail', { routeId });
-  const closeUnlockSheet = () => setUnlockSheet((sheet) => sheet && { ...sheet, isOpen: false });
 
   return (
     <Screen
@@ -30,18 +28,12 @@ export function RoutesScreen() {
         />
       }
     >
-      <RouteList
-        onOpen={openRoute}
-        onUnlock={(routeId) => setUnlockSheet({ routeId, isOpen: true })}
-      />
-      {unlockSheet && (
+      <RouteList onOpen={openRoute} onUnlock={openSheet} />
+      {lockedRouteId !== null && (
         <UnlockSheet
-          {...unlockSheet}
-          onClose={closeUnlockSheet}
-          onUnlocked={() => {
-            closeUnlockSheet();
-            openRoute(unlockSheet.routeId);
-          }}
+          {...sheetControl}
+          routeId={lockedRouteId}
+          onUnlocked={() => openRoute(lockedRouteId)}
         />
       )}
     </Screen>

@@ -1,5 +1,5 @@
-import { getDayNumber, type StageLog, type Walk } from '@vieira/core';
-import { compact, sumBy } from 'es-toolkit';
+import type { StageLog } from '@vieira/core';
+import { sumBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -15,6 +15,7 @@ import {
   Notice,
   Pill,
   Row,
+  SyncStatusPill,
 } from '../components/Common';
 import { RouteCover } from '../components/Covers/RouteCover';
 import { EditOvernightStopSheet } from '../components/Walk/EditOvernightStopSheet';
@@ -22,35 +23,26 @@ import { HealthStatus } from '../components/Walk/HealthStatus';
 import { StageTotals } from '../components/Walk/StageTotals';
 import { StageTrackMap } from '../components/Walk/StageTrackMap';
 import { WalkProgress } from '../components/Walk/WalkProgress';
-import { getRecordKey } from '../controllers/sync/uploadRecord';
+import { useDayTitle } from '../hooks/useDayTitle';
 import { useFormatter } from '../hooks/useFormatter';
 import { useRecord, useWalkRecords } from '../hooks/useRecords';
-import { useSyncStatus } from '../hooks/useSyncStatus';
 import type { ScreenProps } from '../navigation/types';
 
-function SummaryHeading({ walk, stageLog }: { walk: Walk; stageLog: StageLog }) {
+function SummaryHeading({ stageLog }: { stageLog: StageLog }) {
   const { t } = useTranslation(['walk', 'common']);
   const { formatDate } = useFormatter();
-  const syncStatus = useSyncStatus(getRecordKey('stageLogs', stageLog.id));
-  const dayNumber = getDayNumber(walk, stageLog.date);
-  const dayText = dayNumber !== null && t('day', { number: dayNumber });
+  const dayTitle = useDayTitle(stageLog.walkId, stageLog.date);
   return (
     <Column gap="xs">
       <Row wrap>
         <Pill tone="success" icon="checkmark-circle" label={t('summary.title')} />
-        {syncStatus !== 'synced' && (
-          <Pill
-            tone={syncStatus === 'failed' ? 'danger' : 'warning'}
-            icon="cloud-upload"
-            label={t(`summary.${syncStatus}`)}
-          />
-        )}
+        <SyncStatusPill collection="stageLogs" id={stageLog.id} />
       </Row>
       <AppText role="heading" variant="title">
         {t('common:fromTo', { from: stageLog.startName, to: stageLog.endName })}
       </AppText>
       <AppText variant="caption" color="textMuted">
-        {compact([dayText, formatDate(stageLog.date, 'long')]).join(' · ')}
+        {`${dayTitle} · ${formatDate(stageLog.date, 'long')}`}
       </AppText>
     </Column>
   );
@@ -101,7 +93,7 @@ export function StageSummaryScreen({ route: { params }, navigation }: ScreenProp
       }
       footer={footer}
     >
-      <SummaryHeading walk={walk} stageLog={stageLog} />
+      <SummaryHeading stageLog={stageLog} />
       {!hasTrack && <Notice tone="warning" message={t('summary.noTrack')} />}
       <StageTotals stageLog={stageLog} />
       <ListCard>

@@ -10,7 +10,7 @@ import {
   SignInPrompt,
 } from '../components/Common';
 import { ConversationList } from '../components/Connections/ConversationList';
-import { RouteSection } from '../components/Trail/RouteSection';
+import { NearbySection } from '../components/Trail/NearbySection';
 import type { TrailLocation } from '../controllers/trail/trailLocation';
 import { useUnreadConversationCount } from '../hooks/connections/useUnreadConversationCount';
 import { useTrailLocation } from '../hooks/trail/useTrailLocation';
@@ -94,7 +94,7 @@ export function TrailScreen({ navigation, route }: TrailScreenProps) {
       {section === 'messages' ? (
         <ConversationList session={session} />
       ) : (
-        <RouteSection session={session} location={location} section={section} />
+        <NearbySection session={session} location={location} section={section} />
       )}
     </Screen>
   );

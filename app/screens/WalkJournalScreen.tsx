@@ -31,7 +31,7 @@ interface JournalSectionsProps extends ScreenProps<'WalkJournal'> {
 
 function JournalSections({ session, walk, route, navigation }: JournalSectionsProps) {
   const { walkId, encouragementId, section = encouragementId ? 'messages' : 'days' } = route.params;
-  const { t } = useTranslation('journal');
+  const { t } = useTranslation(['journal', 'common']);
   const journal = useWalkJournal(walk);
   const { title, dayCount } = useWalkSummary(walk);
   const unreadCount = useUnreadEncouragementCount(walkId);
@@ -39,7 +39,7 @@ function JournalSections({ session, walk, route, navigation }: JournalSectionsPr
   const duration =
     walk.status === 'finished'
       ? t('count.days', { count: dayCount })
-      : t('days.number', { number: dayCount });
+      : t('common:day.number', { number: dayCount });
 
   const header = (
     <ScreenHeader

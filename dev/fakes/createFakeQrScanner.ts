@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import type { CameraAccess, QrScanner, ScannerViewProps } from '../../app/services/qr/QrScanner';
 
 export interface FakeQrScanner extends QrScanner {
-  /** While the access is `askable`, the next request grants it. */
+  /** While the access is `undetermined`, the next request grants it. */
   setAccess: (access: CameraAccess) => void;
   /** Holds `code` in front of the camera. Returns false if no scanner is on screen. */
   scanCode: (code: string) => boolean;
@@ -10,7 +10,7 @@ export interface FakeQrScanner extends QrScanner {
 
 export function createFakeQrScanner(cameraImage: ReactNode = null): FakeQrScanner {
   const scanListeners = new Set<ScannerViewProps['onScan']>();
-  let access: CameraAccess = 'askable';
+  let access: CameraAccess = 'undetermined';
 
   function ScannerView({ onScan }: ScannerViewProps) {
     useEffect(() => {
@@ -24,7 +24,7 @@ export function createFakeQrScanner(cameraImage: ReactNode = null): FakeQrScanne
     ScannerView,
     getAccess: () => Promise.resolve(access),
     requestAccess() {
-      if (access === 'askable') access = 'granted';
+      if (access === 'undetermined') access = 'granted';
       return Promise.resolve(access);
     },
     setAccess(nextAccess) {

@@ -1,7 +1,7 @@
+import { projectToWorld } from '@vieira/core';
 import { clamp, once } from 'es-toolkit';
 import type { Position } from 'geojson';
 import sharp from 'sharp';
-import { projectToWorld } from '../../functions/src/followers/page/mapViewport';
 import { readWorldGeometry } from '../basemap/worldData';
 import type { Tile } from '../fakes/map/drawIllustrativeTerrain';
 import { interpolateLinear, sampleHeight } from '../fakes/map/terrainNoise';

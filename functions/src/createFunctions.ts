@@ -5,6 +5,7 @@ import { createForecastFunctions } from './forecasts/createForecastFunctions';
 import type { FunctionServices } from './FunctionServices';
 import { createMediaFunctions } from './media/createMediaFunctions';
 import { createPurchaseFunctions } from './purchases/createPurchaseFunctions';
+import { createPushFunctions } from './push/createPushFunctions';
 import { createTrailFunctions } from './trail/createTrailFunctions';
 
 /** Returns every Cloud Function by its deployed name. */
@@ -16,6 +17,7 @@ export function createFunctions(services: FunctionServices) {
     ...createForecastFunctions(services),
     ...createMediaFunctions(services),
     ...createPurchaseFunctions(services),
+    ...createPushFunctions(services),
     ...createTrailFunctions(services),
   };
 }

@@ -12,7 +12,7 @@ async function fetchOnlyRecord({ firestore }: AdminClients, collection: string, 
   return { ...docs[0]?.data(), id: docs[0]?.id };
 }
 
-test('a route drawn by a guest is saved, walked and shown on a follow page', async ({
+test('a route drawn by a guest is saved, walked and shown on a follower page', async ({
   admin,
   openApp,
   page,

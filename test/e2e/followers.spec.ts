@@ -78,7 +78,7 @@ test('acceptance 5: tapping the notification opens the message in the journal', 
   );
 });
 
-test('acceptance 11: a deleted photo leaves the journal and the follow page', async ({
+test('acceptance 11: a deleted photo leaves the journal and the follower page', async ({
   admin,
   openApp,
   page,
@@ -101,7 +101,7 @@ test('acceptance 11: a deleted photo leaves the journal and the follow page', as
   expect((await page.request.get(newestUrl)).status()).toBe(404);
 });
 
-test('a deleted place leaves the follow page', async ({ admin, openApp, page }) => {
+test('a deleted place leaves the follower page', async ({ admin, openApp, page }) => {
   const seeded = await seedFollowedWalk(admin);
   const place = await seedWalkPlace(admin, seeded);
   const app = await openApp(seeded.account);

@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { WatchList } from '../../app/services/trail/TrailBackend';
+import type { WatchList } from '../../app/services/firebase/createDocumentWatcher';
 
 /** Creates a listener that delivers `selectItems` asynchronously, then on each change of `store`. */
 export function createFakeListWatcher<State, Query, Item>(

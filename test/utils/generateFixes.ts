@@ -1,9 +1,9 @@
 import {
   addFixes,
   createTracker,
-  finishTracker,
   HOUR_MS,
   METERS_PER_DEGREE,
+  pauseTracker,
   RADIANS_PER_DEGREE,
   SECOND_MS,
   splitTrackSegments,
@@ -127,7 +127,7 @@ export function trackBatches(batches: readonly (readonly LocationFix[])[]) {
     state = update.state;
     points.push(...update.points);
   }
-  const finished = finishTracker(state);
+  const finished = pauseTracker(state);
   points.push(...finished.points);
   const segmentCount = splitTrackSegments(points).length;
   return { ...summarizeTracker(finished.state), points, segmentCount };

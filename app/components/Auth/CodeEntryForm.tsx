@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import * as z from 'zod';
 import { FONTS, TEXT_VARIANTS } from '../../constants/theme';
-import { requestSignInCode } from '../../controllers/profile/codeSignIn';
-import { showToast } from '../../controllers/runtime/toasts';
+import { requestSignInCode } from '../../controllers/session/codeSignIn';
 import { useAuthAction } from '../../hooks/auth/useAuthAction';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useToast } from '../../hooks/useToast';
 import { FormTextField, Notice, type ButtonProps } from '../Common';
 import { SubmitButton } from './AuthFields';
 
@@ -24,6 +24,7 @@ interface CodeEntryFormProps {
 export function CodeEntryForm({ email, submitButton, onSubmit }: CodeEntryFormProps) {
   const { t } = useTranslation('auth');
   const runtime = useRuntime();
+  const showToast = useToast();
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { code: '' },
@@ -33,7 +34,7 @@ export function CodeEntryForm({ email, submitButton, onSubmit }: CodeEntryFormPr
     submission.clearFailure();
     await requestSignInCode(runtime, email);
     reset();
-    showToast(runtime, t('code.resent'));
+    showToast(t('code.resent'));
   });
 
   return (

@@ -5,7 +5,7 @@ import {
   redeemSignInCode,
   requestSignInCode,
   signInWithGrant,
-} from '../../controllers/profile/codeSignIn';
+} from '../../controllers/session/codeSignIn';
 import { useEmailForm } from '../../hooks/auth/useEmailForm';
 import { useRuntime } from '../../hooks/useRuntime';
 import { Card, Notice } from '../Common';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { userSettingsSchema, type SignInGrant } from '@vieira/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { signInWithGrant } from '../../controllers/profile/codeSignIn';
+import { signInWithGrant } from '../../controllers/session/codeSignIn';
 import { useAuthAction } from '../../hooks/auth/useAuthAction';
 import { useRuntime } from '../../hooks/useRuntime';
 import { Card, Notice } from '../Common';

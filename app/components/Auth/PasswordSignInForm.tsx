@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { emailSchema } from '@vieira/core';
+import { currentPasswordSchema, emailSchema } from '@vieira/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -10,7 +10,7 @@ import { Button, Card } from '../Common';
 import { EmailField, PasswordField, SubmitButton } from './AuthFields';
 import type { AuthFormProps, AuthMode } from './authMode';
 
-const formSchema = z.object({ email: emailSchema, password: z.string().min(1, 'required') });
+const formSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 
 export function PasswordSignInForm({ initialEmail, onModeChange }: AuthFormProps) {
   const { t } = useTranslation('auth');

@@ -23,7 +23,7 @@ interface BuilderMapProps {
 
 export function BuilderMap({ builder, camera, bottomInset, onCameraChange }: BuilderMapProps) {
   const { draft, stages, selectedIndex } = builder;
-  const { t } = useTranslation('builder');
+  const { t } = useTranslation(['builder', 'map']);
   const { coordinates, requestPosition, accessSheet } = useDevicePosition();
   const insets = useMemo(() => ({ top: SPACING.xl, bottom: bottomInset }), [bottomInset]);
   const lines = useMemo(() => listDraftLines(draft), [draft]);
@@ -69,14 +69,14 @@ export function BuilderMap({ builder, camera, bottomInset, onCameraChange }: Bui
           <IconButton
             icon="scan"
             tone="surface"
-            label={t('showRoute')}
+            label={t('map:showRoute')}
             onPress={() => onCameraChange(getDraftCamera(draft))}
           />
         )}
         <IconButton
           icon="locate"
           tone="surface"
-          label={t('showPosition')}
+          label={t('map:showPosition')}
           onPress={positionRequest.run}
         />
       </Row>

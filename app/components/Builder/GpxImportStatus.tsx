@@ -28,7 +28,7 @@ export function GpxImportStatus({ gpxImport }: { gpxImport: GpxImport }) {
         tone="danger"
         title={t('gpx.failed')}
         message={gpxImport.failureMessage}
-        action={{ label: t('common:close'), onPress: gpxImport.dismissFailure }}
+        action={{ label: t('common:close'), onPress: gpxImport.clearFailure }}
       />
     </View>
   );

@@ -15,7 +15,7 @@ interface StageChipsProps {
 }
 
 export function StageChips({ stages, isFollowingEnd, onEditStage }: StageChipsProps) {
-  const { t } = useTranslation('builder');
+  const { t } = useTranslation(['builder', 'common']);
   const { formatKm } = useFormatter();
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
@@ -33,7 +33,7 @@ export function StageChips({ stages, isFollowingEnd, onEditStage }: StageChipsPr
       {stages.map(({ order, km, endName, endWaypointIndex }) => (
         <Touchable key={order} onPress={() => onEditStage(endWaypointIndex)} style={styles.chip}>
           <AppText variant="smallStrong" color="primaryText" isTabular>
-            {`${t('stage.title', { order })} · ${formatKm(km)}`}
+            {`${t('common:stageTitle', { order })} · ${formatKm(km)}`}
           </AppText>
           <Row justify="space-between">
             <AppText variant="bodyStrong" numberOfLines={1}>

@@ -53,7 +53,7 @@ export function StageSheet({ isOpen, onClose, builder, waypointIndex }: StageShe
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
-      title={t('stage.title', { order: stage.order })}
+      title={t('common:stageTitle', { order: stage.order })}
       subtitle={t('stage.detail', { distance: formatKm(stage.km), start: stage.startName })}
       hasUnsavedInput={formState.isDirty}
     >

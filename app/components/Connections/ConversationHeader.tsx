@@ -3,10 +3,10 @@ import { getLocalDate, HOUR_MS } from '@vieira/core';
 import { useTranslation } from 'react-i18next';
 import { peopleCache } from '../../controllers/trail/trailStores';
 import type { Conversation } from '../../hooks/connections/useConversations';
-import { useOffsetFormatter } from '../../hooks/trail/useOffsetFormatter';
 import { useTrailLocation } from '../../hooks/trail/useTrailLocation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
+import { useOffsetFormatter } from '../../hooks/useOffsetFormatter';
 import { useSessionStore } from '../../hooks/useSession';
 import { AppText, Avatar, Column, HeaderBar, IconButton, Row } from '../Common';
 

@@ -15,6 +15,7 @@ import {
   Column,
   EmptyState,
   ListCardItem,
+  ListPlaceholder,
   ListRow,
   OfflineBanner,
   Pill,
@@ -22,7 +23,6 @@ import {
   useScreenContentStyle,
 } from '../Common';
 import { NotificationNotice } from '../Followers/NotificationNotice';
-import { ListPlaceholder } from '../Trail/ListPlaceholder';
 import { DeliveryStatus } from './DeliveryStatus';
 
 function ConversationRow({ conversation }: { conversation: Conversation }) {

@@ -4,9 +4,15 @@ import type { Session } from '../../controllers/session/Session';
 import type { Conversation } from '../../hooks/connections/useConversations';
 import { useMessageHistory } from '../../hooks/connections/useMessageHistory';
 import { usePersonMenu } from '../../hooks/connections/usePersonMenu';
-import { EmptyState, Notice, OfflineBanner, Screen, ScreenScroll } from '../Common';
+import {
+  EmptyState,
+  ListPlaceholder,
+  Notice,
+  OfflineBanner,
+  Screen,
+  ScreenScroll,
+} from '../Common';
 import { PersonMenuSheets } from '../Moderation/PersonMenuSheets';
-import { ListPlaceholder } from '../Trail/ListPlaceholder';
 import { ConversationHeader } from './ConversationHeader';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';

@@ -4,8 +4,8 @@ import { AppText, Icon, Row } from '../Common';
 
 /** The state of a message that is still in the sync queue. */
 export function DeliveryStatus({ hasFailed }: { hasFailed: boolean }) {
-  const { t } = useTranslation('connections');
-  const pendingKey = useIsOnline() ? 'message.sending' : 'message.waiting';
+  const { t } = useTranslation(['connections', 'common']);
+  const pendingKey = useIsOnline() ? 'message.sending' : 'common:sync.waitingForSignal';
   const color = hasFailed ? 'danger' : 'textMuted';
   return (
     <Row gap="xs" style={{ maxWidth: '100%' }}>

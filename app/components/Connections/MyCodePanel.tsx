@@ -1,4 +1,4 @@
-import { CONNECT_TOKEN_LIFETIME_MS, LIGHT_COLORS, SECOND_MS, type Connection } from '@vieira/core';
+import { CONNECT_TOKEN_LIFETIME_MS, LIGHT_COLORS, type Connection } from '@vieira/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -10,18 +10,13 @@ import { useConnectCode } from '../../hooks/connections/useConnectCode';
 import { useConversations } from '../../hooks/connections/useConversations';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { AppText, EmptyState, GradientCard, Pill } from '../Common';
+import { formatStopwatch } from '../Walk/formatStopwatch';
 
 const QUIET_ZONE = 20;
 
 export interface ConnectPanelProps {
   session: Session;
   onConnected: (connection: Connection) => void;
-}
-
-/** 9:42 */
-function formatCountdown(remainingMs: number): string {
-  const seconds = Math.floor(Math.min(remainingMs, CONNECT_TOKEN_LIFETIME_MS) / SECOND_MS);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
 /** Dark on white in both themes, because some cameras cannot read an inverted code. */
@@ -52,6 +47,7 @@ export function MyCodePanel({ session, onConnected }: ConnectPanelProps) {
   const { code, remainingMs, failure, retry } = useConnectCode(session);
   const validText = code && remainingMs > 0 ? code.text : null;
 
+  const remainingTime = formatStopwatch(Math.min(remainingMs, CONNECT_TOKEN_LIFETIME_MS));
   const newConnection = useConversations().find(
     ({ createdAt }) => code && createdAt >= code.createdAt,
   );
@@ -91,9 +87,7 @@ export function MyCodePanel({ session, onConnected }: ConnectPanelProps) {
           icon="time"
           tone="overlay"
           label={
-            validText === null
-              ? t('code.creating')
-              : t('code.countdown', { time: formatCountdown(remainingMs) })
+            validText === null ? t('code.creating') : t('code.countdown', { time: remainingTime })
           }
         />
       </GradientCard>

@@ -42,7 +42,7 @@ export function CreateInviteSheet(props: CreateInviteSheetProps) {
     <Sheet
       isOpen={isOpen}
       onClose={() => {
-        issuer.clearError();
+        issuer.clearFailure();
         closeSheet();
       }}
       title={t('create.action')}
@@ -62,8 +62,8 @@ export function CreateInviteSheet(props: CreateInviteSheetProps) {
         onSubmitEditing={() => void submitForm()}
       />
       {!isOnline && <Notice tone="warning" icon="cloud-offline" message={t('offline')} />}
-      {isOnline && issuer.errorMessage !== null && (
-        <Notice tone="danger" message={issuer.errorMessage} />
+      {isOnline && issuer.failureMessage !== null && (
+        <Notice tone="danger" message={issuer.failureMessage} />
       )}
       <Button
         label={t('create.submit')}

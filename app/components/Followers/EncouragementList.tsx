@@ -11,6 +11,7 @@ import { useMarkEncouragementsRead } from '../../hooks/followers/useMarkEncourag
 import { useIsRestoring, useRecord, useWalkRecords } from '../../hooks/useRecords';
 import { useIsOnline, useServices } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
+import { useSheetItem } from '../../hooks/useSheetItem';
 import {
   ConfirmSheet,
   EmptyState,
@@ -67,8 +68,7 @@ export function EncouragementList({ walkId, highlightedId }: EncouragementListPr
   const listRef = useRef<FlashListRef<Encouragement>>(null);
   const [openedAt] = useState(useServices().clock.getTime);
   const [isListLoaded, setIsListLoaded] = useState(false);
-  const [selection, setSelection] = useState<Encouragement | null>(null);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const { item: selection, openSheet, sheetControl } = useSheetItem<Encouragement>();
   useMarkEncouragementsRead(walkId);
 
   const encouragements = orderBy(useWalkRecords('encouragements', walkId), ['sentAt'], ['desc']);
@@ -96,10 +96,7 @@ export function EncouragementList({ walkId, highlightedId }: EncouragementListPr
         isDateShown
         isHighlighted={item.id === highlightedId}
         isNew={item.readAt === null || item.readAt >= openedAt}
-        onDelete={() => {
-          setSelection(item);
-          setIsConfirmingDeletion(true);
-        }}
+        onDelete={() => openSheet(item)}
       />
     </View>
   );
@@ -123,8 +120,7 @@ export function EncouragementList({ walkId, highlightedId }: EncouragementListPr
       )}
       {session && selection && (
         <ConfirmSheet
-          isOpen={isConfirmingDeletion}
-          onClose={() => setIsConfirmingDeletion(false)}
+          {...sheetControl}
           isDestructive
           title={t('messages.deleteTitle')}
           message={t('messages.deleteMessage', { name: selection.senderName })}

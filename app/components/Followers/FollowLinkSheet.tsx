@@ -2,22 +2,18 @@ import type { FollowLink } from '@vieira/core';
 import { useTranslation } from 'react-i18next';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useServices } from '../../hooks/useRuntime';
 import { createStylesHook } from '../../hooks/useTheme';
-import { useToast } from '../../hooks/useToast';
 import { AppText, Button, IconTile, Notice, Row, Sheet, type SheetControl } from '../Common';
 
 export function FollowLinkSheet({ link, ...sheetControl }: SheetControl & { link: FollowLink }) {
-  const { t } = useTranslation(['followers', 'common']);
-  const { device, sharing } = useServices();
-  const showToast = useToast();
+  const { t } = useTranslation('followers');
+  const { sharing } = useServices();
+  const copyText = useCopyText();
   const styles = useStyles();
   const { url, invite } = link;
   const shareAction = useAsyncAction(() => sharing.shareText(t('link.shareText', { url })));
-  const copyAction = useAsyncAction(async () => {
-    await device.copyText(url);
-    showToast(t('common:copied'));
-  });
 
   return (
     <Sheet
@@ -33,7 +29,12 @@ export function FollowLinkSheet({ link, ...sheetControl }: SheetControl & { link
       </Row>
       <Notice message={t('link.shownOnce')} />
       <Button label={t('link.share')} icon="share-outline" onPress={shareAction.run} />
-      <Button variant="tonal" label={t('link.copy')} icon="copy-outline" onPress={copyAction.run} />
+      <Button
+        variant="tonal"
+        label={t('link.copy')}
+        icon="copy-outline"
+        onPress={() => copyText(url)}
+      />
     </Sheet>
   );
 }

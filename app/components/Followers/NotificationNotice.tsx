@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import {
   getPushPermissionStore,
   requestPushPermission,
-} from '../../controllers/followers/pushRegistration';
+} from '../../controllers/push/pushRegistration';
 import type { Session } from '../../controllers/session/Session';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { Notice } from '../Common';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { useForecast, type ForecastState } from '../../hooks/forecasts/useForecast';
-import { useOpenUrl } from '../../hooks/routes/useOpenUrl';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { AppText, Icon, Notice, Row, SectionHeader, Skeleton, Touchable } from '../Common';
 import { ForecastDayCard } from './ForecastDayCard';
 

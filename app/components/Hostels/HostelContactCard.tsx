@@ -1,20 +1,14 @@
 import { formatPhoneNumber, getPhoneUrl, getWebsiteHost, type Hostel } from '@vieira/core';
 import { useTranslation } from 'react-i18next';
-import { useOpenUrl } from '../../hooks/routes/useOpenUrl';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useServices } from '../../hooks/useRuntime';
-import { useToast } from '../../hooks/useToast';
+import { useCopyText } from '../../hooks/useCopyText';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { IconButton, ListCard, ListRow } from '../Common';
 
 function CopyButton({ label, text }: { label: string; text: string }) {
-  const { t } = useTranslation();
-  const { device } = useServices();
-  const showToast = useToast();
-  const copyAction = useAsyncAction(async () => {
-    await device.copyText(text);
-    showToast(t('copied'));
-  });
-  return <IconButton tone="plain" icon="copy-outline" label={label} onPress={copyAction.run} />;
+  const copyText = useCopyText();
+  return (
+    <IconButton tone="plain" icon="copy-outline" label={label} onPress={() => copyText(text)} />
+  );
 }
 
 export function HostelContactCard({ hostel: { phone, web } }: { hostel: Hostel }) {

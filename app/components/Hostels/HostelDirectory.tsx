@@ -1,14 +1,13 @@
 import {
   countHiddenUndatedHostels,
   filterHostels,
-  getLocalDate,
   type HostelFilter,
   type Route,
 } from '@vieira/core';
 import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useNow';
 import { AppText, Column, EmptyState, Notice } from '../Common';
 import { HostelFilterBar } from './HostelFilterBar';
 import { VillageHostelList } from './VillageHostelList';
@@ -27,7 +26,7 @@ const HostelResults = memo(function HostelResults({
   onFilterChange,
 }: HostelResultsProps) {
   const { t } = useTranslation('routes');
-  const today = getLocalDate(useNow());
+  const today = useToday();
   const hostels = filterHostels(route.hostels, filter, today);
   const undatedCount = countHiddenUndatedHostels(route.hostels, filter, today);
   return (

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useHostelFacts } from '../../hooks/routes/useHostelFacts';
-import { useOpenUrl } from '../../hooks/routes/useOpenUrl';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { AppText, Column, IconButton, IconTile, Row, Touchable } from '../Common';
 import { HostelStatusPill } from './HostelStatusPill';
 

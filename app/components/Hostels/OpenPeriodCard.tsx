@@ -1,14 +1,14 @@
-import { getLocalDate, getReferenceDate, isOpenAllYear, type Hostel } from '@vieira/core';
+import { getReferenceDate, isOpenAllYear, type Hostel } from '@vieira/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useNow';
 import { AppText, Card, ListCard, ListRow } from '../Common';
 import { YearBar } from './YearBar';
 
 export function OpenPeriodCard({ hostel }: { hostel: Hostel }) {
   const { t } = useTranslation('routes');
   const { formatDate } = useFormatter();
-  const today = getLocalDate(useNow());
+  const today = useToday();
   const { openFrom, openTo } = hostel;
   if (openFrom === null || openTo === null) {
     return (

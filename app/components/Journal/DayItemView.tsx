@@ -23,7 +23,7 @@ export function DayItemView({
   latestStageLogId,
   onEditOvernightStop,
 }: DayItemContext & { item: DayItem }) {
-  const { t } = useTranslation('journal');
+  const { t } = useTranslation(['journal', 'stamps']);
   const { formatKm } = useFormatter();
   const navigation = useNavigation();
   const isPaused = walk.status === 'paused';
@@ -66,7 +66,7 @@ export function DayItemView({
         <ListRow
           icon="ribbon"
           tone="warning"
-          title={t('count.stamps', { count: item.stamps.length })}
+          title={t('stamps:stampCount', { count: item.stamps.length })}
           subtitle={uniq(item.stamps.map(({ place }) => place)).join(' · ')}
           subtitleLineCount={2}
           onPress={() => navigation.navigate('WalkJournal', { walkId: walk.id, section: 'stamps' })}

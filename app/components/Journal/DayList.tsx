@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { getLocalDate, listJournalRows, type WalkJournal } from '@vieira/core';
-import { maxBy } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { findLatestStageLog, listJournalRows, type WalkJournal } from '@vieira/core';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMarkVisibleMessagesRead } from '../../hooks/journal/useMarkVisibleMessagesRead';
-import { useNow } from '../../hooks/useNow';
-import { useIsRestoring, useRecord } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useNow';
+import { useIsRestoring } from '../../hooks/useRecords';
+import { useSheetItem } from '../../hooks/useSheetItem';
 import { Button, EmptyState, ScreenScroll, useScreenContentStyle } from '../Common';
 import { EditOvernightStopSheet } from '../Walk/EditOvernightStopSheet';
 import { JournalRowView } from './JournalRowView';
@@ -39,13 +39,13 @@ function EmptyDays({ walk }: Pick<WalkJournal, 'walk'>) {
 
 export function DayList({ journal }: { journal: WalkJournal }) {
   const contentStyle = useScreenContentStyle();
-  const today = getLocalDate(useNow());
+  const today = useToday();
   const rows = useMemo(() => listJournalRows(journal, today), [journal, today]);
-  const latestStageLogId = maxBy(journal.stageLogs, ({ endedAt }) => endedAt)?.id;
+  const latestStageLogId = findLatestStageLog(journal.stageLogs, journal.walk.id)?.id;
   const viewabilityProps = useMarkVisibleMessagesRead();
   const isRestoring = useIsRestoring('stageLogs');
-  const [stopSheet, setStopSheet] = useState({ isOpen: false, stageLogId: '' });
-  const editedLog = useRecord('stageLogs', stopSheet.stageLogId);
+  const stopSheet = useSheetItem<string>();
+  const editedLog = journal.stageLogs.find(({ id }) => id === stopSheet.item);
 
   if (rows.length === 0)
     return isRestoring ? <RestoringJournal /> : <EmptyDays walk={journal.walk} />;
@@ -62,7 +62,7 @@ export function DayList({ journal }: { journal: WalkJournal }) {
             today={today}
             latestStageLogId={latestStageLogId}
             walk={journal.walk}
-            onEditOvernightStop={(stageLogId) => setStopSheet({ isOpen: true, stageLogId })}
+            onEditOvernightStop={stopSheet.openSheet}
           />
         )}
         ListHeaderComponent={<JournalTotals journal={journal} />}
@@ -74,8 +74,7 @@ export function DayList({ journal }: { journal: WalkJournal }) {
         <EditOvernightStopSheet
           key={editedLog.id}
           stageLog={editedLog}
-          isOpen={stopSheet.isOpen}
-          onClose={() => setStopSheet({ ...stopSheet, isOpen: false })}
+          {...stopSheet.sheetControl}
         />
       )}
     </>

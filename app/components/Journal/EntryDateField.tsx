@@ -1,8 +1,9 @@
-import { DAY_MS, getDayNumber, getLocalDate, type Walk } from '@vieira/core';
+import { addDays, type Walk } from '@vieira/core';
 import { useTranslation } from 'react-i18next';
 import { useWalkSummary } from '../../hooks/journal/useWalkSummary';
+import { useDayTitle } from '../../hooks/useDayTitle';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useNow';
 import { AppText, Column, IconButton, Row } from '../Common';
 
 interface EntryDateFieldProps {
@@ -11,18 +12,13 @@ interface EntryDateFieldProps {
   onChange: (date: string) => void;
 }
 
-function addDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
-}
-
 export function EntryDateField({ walk, date, onChange }: EntryDateFieldProps) {
   const { t } = useTranslation('journal');
   const { formatDate } = useFormatter();
-  const today = getLocalDate(useNow());
+  const today = useToday();
   const { endDate } = useWalkSummary(walk);
   const isAfterWalk = endDate !== null && date > endDate;
-  const dayNumber = getDayNumber(walk, date);
-  const dayTitle = dayNumber === null ? t('days.before') : t('days.number', { number: dayNumber });
+  const dayTitle = useDayTitle(walk.id, date);
 
   return (
     <Row>
@@ -34,7 +30,7 @@ export function EntryDateField({ walk, date, onChange }: EntryDateFieldProps) {
       />
       <Column fill gap="none" accessible aria-live="polite">
         <AppText variant="bodyStrong" align="center">
-          {isAfterWalk ? t('days.after') : dayTitle}
+          {dayTitle}
         </AppText>
         <AppText variant="caption" color="textMuted" align="center">
           {formatDate(date, 'long')}

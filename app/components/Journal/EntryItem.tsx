@@ -4,9 +4,7 @@ import type { JournalEntry, Photo } from '@vieira/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { getRecordKey } from '../../controllers/sync/uploadRecord';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { AppText, Button, Column, IconButton, Pill, Row } from '../Common';
+import { AppText, Button, Column, IconButton, Row, SyncStatusPill } from '../Common';
 import { PhotoStrip } from './PhotoStrip';
 
 const MAX_UNCOLLAPSED_LENGTH = 400;
@@ -20,7 +18,6 @@ interface EntryItemProps {
 export function EntryItem({ entry: { id, walkId, text }, photos }: EntryItemProps) {
   const { t } = useTranslation('journal');
   const navigation = useNavigation();
-  const syncStatus = useSyncStatus(getRecordKey('journalEntries', id));
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [id]);
   const isCollapsed = !isExpanded && text.length > MAX_UNCOLLAPSED_LENGTH;
 
@@ -44,12 +41,7 @@ export function EntryItem({ entry: { id, walkId, text }, photos }: EntryItemProp
               onPress={() => setIsExpanded(true)}
             />
           )}
-          {syncStatus === 'pending' && (
-            <Pill tone="neutral" icon="time-outline" label={t('entry.pending')} />
-          )}
-          {syncStatus === 'failed' && (
-            <Pill tone="danger" icon="alert-circle" label={t('entry.failed')} />
-          )}
+          <SyncStatusPill collection="journalEntries" id={id} />
         </Column>
         <Column style={styles.editButton}>
           <IconButton

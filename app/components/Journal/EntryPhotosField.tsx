@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { useWalkRecords } from '../../hooks/useRecords';
 import { createStylesHook } from '../../hooks/useTheme';
-import { AppText, Button, Card, Icon, Row, Touchable } from '../Common';
+import { AppText, AudienceNote, Button, Card, Icon, Row, Touchable } from '../Common';
 import { AddPhotosSheet } from '../Photos/AddPhotosSheet';
 import { PhotoThumbnail } from '../Photos/PhotoThumbnail';
 
@@ -79,12 +79,7 @@ export function EntryPhotosField({ walkId, date, photoIds, onChange }: EntryPhot
           />
         </>
       )}
-      <Row>
-        <Icon name="eye-outline" size={16} color="textMuted" />
-        <AppText variant="small" color="textMuted">
-          {t('entry.photosHint')}
-        </AppText>
-      </Row>
+      <AudienceNote text={t('entry.photosHint')} />
       <AddPhotosSheet
         isOpen={isAdding}
         onClose={() => setIsAdding(false)}

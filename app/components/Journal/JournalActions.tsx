@@ -5,7 +5,7 @@ import { Button, IconButton, Row } from '../Common';
 import { AddPhotosSheet } from '../Photos/AddPhotosSheet';
 
 export function JournalActions({ walkId }: { walkId: string }) {
-  const { t } = useTranslation('journal');
+  const { t } = useTranslation(['journal', 'stamps']);
   const navigation = useNavigation();
   const [isAddingPhotos, setIsAddingPhotos] = useState(false);
   return (
@@ -13,7 +13,7 @@ export function JournalActions({ walkId }: { walkId: string }) {
       <IconButton icon="camera" label={t('addPhoto')} onPress={() => setIsAddingPhotos(true)} />
       <IconButton
         icon="ribbon"
-        label={t('addStamp')}
+        label={t('stamps:add')}
         onPress={() => navigation.navigate('StampEditor', { walkId })}
       />
       <Button

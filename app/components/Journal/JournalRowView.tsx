@@ -2,6 +2,7 @@ import type { JournalRow } from '@vieira/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { useDayTitleFormatter } from '../../hooks/useDayTitle';
 import { useFormatter } from '../../hooks/useFormatter';
 import { createStylesHook } from '../../hooks/useTheme';
 import { ListCardItem, Pill, Row, SectionHeader } from '../Common';
@@ -16,6 +17,7 @@ interface JournalRowViewProps extends DayItemContext {
 export function JournalRowView({ row, today, ...context }: JournalRowViewProps) {
   const { t } = useTranslation(['journal', 'common']);
   const { formatDate } = useFormatter();
+  const formatDayTitle = useDayTitleFormatter();
   const styles = useStyles();
 
   switch (row.type) {
@@ -25,11 +27,7 @@ export function JournalRowView({ row, today, ...context }: JournalRowViewProps) 
         <View style={styles.dayHeader}>
           <SectionHeader
             icon="calendar"
-            title={
-              typeof dayNumber === 'number'
-                ? t('days.number', { number: dayNumber })
-                : t(`days.${dayNumber}`)
-            }
+            title={formatDayTitle(dayNumber)}
             detail={date === today ? t('common:today') : formatDate(date, 'long')}
           />
         </View>

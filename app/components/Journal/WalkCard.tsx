@@ -7,8 +7,8 @@ import { useUnreadEncouragementCount } from '../../hooks/followers/useUnreadEnco
 import { useWalkSummary } from '../../hooks/journal/useWalkSummary';
 import { useFormatter } from '../../hooks/useFormatter';
 import { AppText, Pill, Row, Touchable } from '../Common';
+import { CoverCaption } from '../Covers/CoverCaption';
 import { WalkCover } from '../Photos/WalkCover';
-import { CoverCaption } from './CoverCaption';
 
 export const WALK_CARD_HEIGHT = 216;
 

@@ -8,7 +8,7 @@ import { RestoringJournal } from './RestoringJournal';
 import { WalkCard } from './WalkCard';
 
 export function WalkList() {
-  const { t } = useTranslation('journal');
+  const { t } = useTranslation(['journal', 'common']);
   const navigation = useNavigation();
   const contentStyle = useScreenContentStyle();
   const walks = useRecords('walks');
@@ -34,7 +34,7 @@ export function WalkList() {
         title={t('empty.title')}
         message={t('empty.message')}
         action={{
-          label: t('empty.action'),
+          label: t('common:chooseRoute'),
           icon: 'trail-sign',
           onPress: () => navigation.navigate('Tabs', { screen: 'Routes' }),
         }}

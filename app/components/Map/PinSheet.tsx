@@ -32,7 +32,7 @@ function HostelSheet({ hostel, route, ...sheetProps }: RouteSheetProps & { hoste
 }
 
 function AmenitySheet({ amenity, route, ...sheetProps }: RouteSheetProps & { amenity: Amenity }) {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'common']);
   const { formatKm } = useFormatter();
   const { type, name, lon, lat, kmAlong } = amenity;
   const locationText = useLocationText(route, [lon, lat]);
@@ -46,7 +46,7 @@ function AmenitySheet({ amenity, route, ...sheetProps }: RouteSheetProps & { ame
             distance: formatKm(stage.endKm - kmAlong),
             name: stage.endName,
           })}
-          subtitle={t('stage', { order: stage.order })}
+          subtitle={t('common:stageTitle', { order: stage.order })}
         />
       )}
       <AppText variant="caption" color="textMuted">

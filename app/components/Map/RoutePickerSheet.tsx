@@ -1,11 +1,11 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAvailableRouteIds, useRouteSummaries } from '../../hooks/map/useMapRoute';
+import { useAvailableRouteIds, useRouteSummaries } from '../../hooks/routes/useRouteSummaries';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCurrentWalk } from '../../hooks/useRecords';
+import { useSheetItem } from '../../hooks/useSheetItem';
 import { Column, ListRow, Pill, Sheet, type SheetControl } from '../Common';
+import { RouteThumbnail } from '../Covers/RouteThumbnail';
 import { UnlockSheet } from '../Purchases/UnlockSheet';
-import { RouteThumbnail } from './RouteThumbnail';
 
 interface RoutePickerSheetProps extends SheetControl {
   /** Makes the rows radio buttons. */
@@ -25,12 +25,12 @@ export function RoutePickerSheet({
   const routes = useRouteSummaries();
   const availableRouteIds = useAvailableRouteIds();
   const walkRouteId = useCurrentWalk()?.routeId;
-  const [unlock, setUnlock] = useState<{ routeId: string; isOpen: boolean } | null>(null);
+  const { item: lockedRouteId, openSheet, sheetControl } = useSheetItem<string>();
 
   function selectRoute(routeId: string): void {
     onClose();
     if (availableRouteIds.includes(routeId)) onSelect(routeId);
-    else setUnlock({ routeId, isOpen: true });
+    else openSheet(routeId);
   }
 
   return (
@@ -58,11 +58,11 @@ export function RoutePickerSheet({
           ))}
         </Column>
       </Sheet>
-      {unlock && (
+      {lockedRouteId !== null && (
         <UnlockSheet
-          {...unlock}
-          onClose={() => setUnlock({ ...unlock, isOpen: false })}
-          onUnlocked={() => onSelect(unlock.routeId)}
+          {...sheetControl}
+          routeId={lockedRouteId}
+          onUnlocked={() => onSelect(lockedRouteId)}
         />
       )}
     </>

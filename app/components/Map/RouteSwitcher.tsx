@@ -1,10 +1,10 @@
-import type { Route } from '@vieira/core';
+import { isLineIllustrative, type Route } from '@vieira/core';
 import { useTranslation } from 'react-i18next';
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText, Column, Icon, IconButton, Row, Touchable } from '../Common';
-import { RouteThumbnail } from './RouteThumbnail';
+import { RouteThumbnail } from '../Covers/RouteThumbnail';
 
 interface RouteSwitcherProps {
   route: Route;
@@ -17,7 +17,7 @@ export function RouteSwitcher({ route, onPress, onDownloadPress }: RouteSwitcher
   const { t } = useTranslation(['map', 'common', 'offlineMaps', 'routes']);
   const styles = useStyles();
   const name = route.name[useFormatter().language];
-  const isApproximate = route.lineAccuracy === 'approximate' && !route.isCustom;
+  const isApproximate = isLineIllustrative(route);
   const subtitle = isApproximate
     ? t('routes:stage.notForNavigation')
     : t('common:fromTo', { from: route.startName, to: route.endName });

@@ -6,7 +6,7 @@ import { RADIUS } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText, Column, GradientCard, Row } from '../Common';
-import { RouteThumbnail } from '../Map/RouteThumbnail';
+import { RouteThumbnail } from '../Covers/RouteThumbnail';
 import { formatMegabytes } from './formatMegabytes';
 
 /** With more stages than this, gaps between the segments would fill the bar. */
@@ -20,7 +20,7 @@ interface DownloadSummaryProps {
 
 /** The size of a download, over a bar that shows which stages of the route it covers. */
 export function DownloadSummary({ route, stages, boxes }: DownloadSummaryProps) {
-  const { t } = useTranslation('offlineMaps');
+  const { t } = useTranslation(['offlineMaps', 'common']);
   const formatter = useFormatter();
   const styles = useStyles();
   const distanceKm = sumBy(stages, (stage) => stage.km);
@@ -33,7 +33,7 @@ export function DownloadSummary({ route, stages, boxes }: DownloadSummaryProps) 
             {t('estimatedSize', { size: formatMegabytes(formatter, estimateDownloadBytes(boxes)) })}
           </AppText>
           <AppText variant="caption" color="onPrimary">
-            {`${t('stageCount', { count: stages.length })} · ${formatter.formatKm(distanceKm, 0)}`}
+            {`${t('common:stageCount', { count: stages.length })} · ${formatter.formatKm(distanceKm, 0)}`}
           </AppText>
         </Column>
       </Row>

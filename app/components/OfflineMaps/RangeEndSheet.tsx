@@ -17,7 +17,7 @@ export function RangeEndSheet({
   onChange,
   ...sheetProps
 }: RangeEndSheetProps) {
-  const { t } = useTranslation(['offlineMaps', 'map']);
+  const { t } = useTranslation(['offlineMaps', 'common']);
   const isStart = rangeEnd === 'from';
   const stages = isStart ? route.stages : route.stages.slice(range.firstStageOrder - 1);
   const selectedOrder = isStart ? range.firstStageOrder : range.lastStageOrder;
@@ -36,7 +36,7 @@ export function RangeEndSheet({
           <ListRow
             key={id}
             title={isStart ? startName : endName}
-            subtitle={t('map:stage', { order })}
+            subtitle={t('common:stageTitle', { order })}
             isSelected={order === selectedOrder}
             onPress={() => selectStage(order)}
           />

@@ -16,13 +16,13 @@ import {
   updateRegion,
 } from '../../controllers/offlineMaps/regions';
 import { showFailure, showToast } from '../../controllers/runtime/toasts';
+import { useAvailableRouteIds } from '../../hooks/routes/useRouteSummaries';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRouteById } from '../../hooks/useRecords';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useAvailableRouteIds } from '../../hooks/map/useMapRoute';
 import { AppText, Button, Card, Column, ConfirmSheet, IconButton, Notice, Row } from '../Common';
-import { RouteThumbnail } from '../Map/RouteThumbnail';
+import { RouteThumbnail } from '../Covers/RouteThumbnail';
 import { RegionProgress } from './RegionProgress';
 
 /** The next step for a region, if it has one. */
@@ -110,7 +110,7 @@ export function RegionCard({ download }: { download: RegionDownload }) {
             </AppText>
           )}
           <AppText variant="small" color="textMuted">
-            {t('stageCount', { count: region.lastStageOrder - region.firstStageOrder + 1 })}
+            {t('common:stageCount', { count: region.lastStageOrder - region.firstStageOrder + 1 })}
           </AppText>
         </Column>
         <IconButton

@@ -6,7 +6,7 @@ import { PHOTO_SOURCES } from '../../services/photos/PhotoPicker';
 import { Column, ListRow, ProgressBar, Sheet, type SheetControl } from '../Common';
 import { ImportFailureNotice } from './ImportFailureNotice';
 
-const SOURCE_APPEARANCES = {
+const SOURCE_STYLES = {
   camera: { icon: 'camera', tone: 'primary' },
   library: { icon: 'images', tone: 'info' },
 } as const;
@@ -65,7 +65,7 @@ export function AddPhotosSheet({ isOpen, onClose, onAdded, ...target }: AddPhoto
           {PHOTO_SOURCES.map((source) => (
             <ListRow
               key={source}
-              {...SOURCE_APPEARANCES[source]}
+              {...SOURCE_STYLES[source]}
               title={t(`source.${source}.title`)}
               subtitle={t(`source.${source}.subtitle`)}
               onPress={() => openPicker(source)}

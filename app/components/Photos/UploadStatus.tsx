@@ -8,7 +8,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSession } from '../../hooks/useSession';
 import { IconTile, Notice, type IconName } from '../Common';
 
-export const UPLOAD_APPEARANCES: Record<UploadState, { icon: IconName; tone: Tone }> = {
+export const UPLOAD_STYLES: Record<UploadState, { icon: IconName; tone: Tone }> = {
   uploading: { icon: 'cloud-upload', tone: 'overlay' },
   waiting: { icon: 'time', tone: 'overlay' },
   failed: { icon: 'alert-circle', tone: 'danger' },
@@ -18,7 +18,7 @@ export const UPLOAD_APPEARANCES: Record<UploadState, { icon: IconName; tone: Ton
 export function UploadBadge({ state }: { state: UploadState }) {
   return (
     <View style={styles.badge}>
-      <IconTile {...UPLOAD_APPEARANCES[state]} size={28} />
+      <IconTile {...UPLOAD_STYLES[state]} size={28} />
     </View>
   );
 }

@@ -1,27 +1,22 @@
-import { findNearestVillage, isMediaUploaded, measureDistanceM, type Photo } from '@vieira/core';
+import { findNearbyVillage, isMediaUploaded, type Photo } from '@vieira/core';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
-import { useDayTitle } from '../../hooks/photos/useDayTitle';
 import { useMediaUri } from '../../hooks/photos/useMediaUri';
 import { useUploadState } from '../../hooks/photos/useUploadState';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDayTitle } from '../../hooks/useDayTitle';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRecord, useRouteById } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useRuntime';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText, Column, IconButton, Notice, Pill, Row } from '../Common';
-import { UPLOAD_APPEARANCES } from './UploadStatus';
-
-const MAX_VILLAGE_DISTANCE_M = 5000;
+import { UPLOAD_STYLES } from './UploadStatus';
 
 function useVillageName({ walkId, lon, lat }: Photo): string | null {
   const route = useRouteById(useRecord('walks', walkId)?.routeId);
   if (!route || lon === null || lat === null) return null;
-  const village = findNearestVillage(route, [lon, lat]);
-  if (!village) return null;
-  const distanceM = measureDistanceM([lon, lat], [village.lon, village.lat]);
-  return distanceM <= MAX_VILLAGE_DISTANCE_M ? village.name : null;
+  return findNearbyVillage(route, [lon, lat])?.name ?? null;
 }
 
 export function ViewerHeader({ photo, onClose }: { photo: Photo; onClose: () => void }) {
@@ -36,7 +31,7 @@ export function ViewerHeader({ photo, onClose }: { photo: Photo; onClose: () => 
     <Row gap="md" style={[styles.bar, { top: 0, paddingTop }]}>
       <Column gap="none" fill>
         <AppText role="heading" variant="section" color="onPrimary" numberOfLines={2}>
-          {village ? t('viewer.near', { village }) : dayTitle}
+          {village ? t('common:nearVillage', { village }) : dayTitle}
         </AppText>
         <AppText variant="caption" color="onPrimary">
           {village ? `${dayTitle} · ${date}` : date}
@@ -76,7 +71,7 @@ export function ViewerFooter(props: ViewerFooterProps) {
       )}
       {uploadState && (
         <Row justify="center">
-          <Pill {...UPLOAD_APPEARANCES[uploadState]} label={t(`upload.${uploadState}`)} />
+          <Pill {...UPLOAD_STYLES[uploadState]} label={t(`upload.${uploadState}`)} />
         </Row>
       )}
       <Row gap="none" justify="space-between">

@@ -16,7 +16,7 @@ const SYNC_ICONS = {
 
 /** Opens the place's sheet. In a recycling list, give it the place's id as `key`. */
 export function PlaceRow({ place }: { place: Place }) {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'common']);
   const navigation = useNavigation();
   const syncStatus = useSyncStatus(getRecordKey('places', place.id));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -34,7 +34,7 @@ export function PlaceRow({ place }: { place: Place }) {
         title={place.name}
         subtitle={compact([
           t(`placeType.${place.type}`),
-          isSynced ? place.note : t(`sync.${syncStatus}`),
+          isSynced ? place.note : t(`common:sync.${syncStatus}`),
         ]).join(' · ')}
         subtitleLineCount={2}
         trailing={isSynced ? undefined : <Icon {...SYNC_ICONS[syncStatus]} />}

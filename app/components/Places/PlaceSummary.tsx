@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getRecordKey } from '../../controllers/sync/uploadRecord';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { AppText, Notice, Pill, Row } from '../Common';
+import { AppText, Notice, Pill, Row, SyncStatusPill } from '../Common';
 import { PLACE_TYPE_STYLES } from './placeTypeStyles';
 import { PlaceVisibility } from './PlaceVisibility';
 
@@ -18,9 +18,7 @@ export function PlaceSummary({ place }: { place: Place }) {
       <Row wrap>
         <Pill {...PLACE_TYPE_STYLES[place.type]} label={t(`placeType.${place.type}`)} />
         <Pill tone="neutral" icon="calendar" label={formatDate(place.date)} />
-        {syncStatus === 'pending' && (
-          <Pill tone="warning" icon="cloud-upload" label={t('sync.pending')} />
-        )}
+        {syncStatus === 'pending' && <SyncStatusPill collection="places" id={place.id} />}
       </Row>
       {place.note !== '' && <AppText selectable>{place.note}</AppText>}
       <PlaceVisibility isShared={place.walkId !== null} />

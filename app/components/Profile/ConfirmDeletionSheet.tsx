@@ -1,17 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { currentPasswordSchema } from '@vieira/core';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { requestSignInCode } from '../../controllers/profile/codeSignIn';
 import { deleteAccount } from '../../controllers/profile/deleteAccount';
+import { requestSignInCode } from '../../controllers/session/codeSignIn';
 import type { Session } from '../../controllers/session/Session';
 import { useAuthAction } from '../../hooks/auth/useAuthAction';
 import { PasswordField, SubmitButton } from '../Auth/AuthFields';
 import { CodeEntryForm } from '../Auth/CodeEntryForm';
 import { AppText, SegmentedControl, Sheet, type SheetControl } from '../Common';
 
-const passwordFormSchema = z.object({ password: z.string().min(1, 'required') });
+const passwordFormSchema = z.object({ password: currentPasswordSchema });
 
 function PasswordConfirmation({ session }: { session: Session }) {
   const { t } = useTranslation('profile');

@@ -7,7 +7,7 @@ import { AppText, Column, Pill, Row } from '../Common';
 import { RouteCover } from '../Covers/RouteCover';
 
 export function PaidRouteCover({ route }: { route: RouteSummary }) {
-  const { t } = useTranslation('purchases');
+  const { t } = useTranslation(['purchases', 'common']);
   const { language, formatKm } = useFormatter();
   return (
     <Column gap="xs" justify="flex-end" style={styles.cover}>
@@ -17,7 +17,11 @@ export function PaidRouteCover({ route }: { route: RouteSummary }) {
       </AppText>
       <Row gap="xs" wrap>
         <Pill tone="overlay" icon="walk" label={formatKm(route.totalKm, 0)} />
-        <Pill tone="overlay" icon="flag" label={t('stageCount', { count: route.stageCount })} />
+        <Pill
+          tone="overlay"
+          icon="flag"
+          label={t('common:stageCount', { count: route.stageCount })}
+        />
       </Row>
     </Column>
   );

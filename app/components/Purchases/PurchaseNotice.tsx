@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../constants/theme';
-import type { PurchaseOutcome } from '../../controllers/profile/purchases';
+import type { PurchaseOutcome } from '../../controllers/purchases/purchases';
 import { Notice } from '../Common';
 
 const OUTCOME_TONES: Partial<Record<PurchaseOutcome, Tone>> = {

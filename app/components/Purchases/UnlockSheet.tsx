@@ -3,6 +3,7 @@ import { isRouteLocked, UNLIMITED_PRODUCT_ID } from '@vieira/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useEntitlements } from '../../hooks/purchases/useEntitlements';
 import { usePurchaseActions } from '../../hooks/purchases/usePurchaseActions';
 import { useStoreProducts } from '../../hooks/purchases/useStoreProducts';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -30,13 +31,14 @@ export function UnlockSheet({ routeId, isOpen, onClose, onUnlocked }: UnlockShee
   const { language } = useFormatter();
   const hasCover = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_COVER;
   const user = useUser();
+  const entitlements = useEntitlements();
   const isFocused = useIsFocused();
   const { status, products, reload } = useStoreProducts(isOpen);
   const actions = usePurchaseActions();
   const [selectedProductId, setSelectedProductId] = useState<string | null>(null);
 
   const route = catalog.listRoutes().find(({ id }) => id === routeId);
-  const isUnlocked = route !== undefined && !isRouteLocked(route, user?.entitlements ?? []);
+  const isUnlocked = route !== undefined && !isRouteLocked(route, entitlements);
   const offers = [route?.productId, UNLIMITED_PRODUCT_ID].flatMap((offerId) =>
     products.filter(({ productId }) => productId === offerId),
   );
@@ -44,7 +46,7 @@ export function UnlockSheet({ routeId, isOpen, onClose, onUnlocked }: UnlockShee
     offers.find(({ productId }) => productId === selectedProductId) ?? offers[0];
 
   function closeSheet(): void {
-    actions.clearProblem();
+    actions.clearFailedOutcome();
     onClose();
   }
 
@@ -79,7 +81,7 @@ export function UnlockSheet({ routeId, isOpen, onClose, onUnlocked }: UnlockShee
           ))}
         </Column>
       )}
-      {actions.problem && <PurchaseNotice outcome={actions.problem} />}
+      {actions.failedOutcome && <PurchaseNotice outcome={actions.failedOutcome} />}
       {selectedOffer && (
         <Column gap="xs">
           <Button

@@ -8,8 +8,8 @@ export function RecapHighlights({ stageLogs }: { stageLogs: readonly StageLog[] 
   const { t } = useTranslation(['journal', 'common']);
   const { formatKm, formatMeters, formatDuration } = useFormatter();
   const longestLog = maxBy(stageLogs, ({ km }) => km);
-  const steepestLog = maxBy(stageLogs, ({ ascentM }) => ascentM);
-  if (!longestLog || !steepestLog) return null;
+  const highestAscentLog = maxBy(stageLogs, ({ ascentM }) => ascentM);
+  if (!longestLog || !highestAscentLog) return null;
 
   const totalDurationMs = sumBy(stageLogs, ({ durationMs }) => durationMs);
   const formatStage = (log: StageLog) =>
@@ -23,19 +23,19 @@ export function RecapHighlights({ stageLogs }: { stageLogs: readonly StageLog[] 
           title={`${t('recap.longestStage')} · ${formatKm(longestLog.km)}`}
           subtitle={formatStage(longestLog)}
         />
-        {steepestLog.ascentM > 0 && (
+        {highestAscentLog.ascentM > 0 && (
           <ListRow
             icon="trending-up"
             tone="info"
-            title={`${t('recap.biggestClimb')} · ${formatMeters(steepestLog.ascentM)}`}
-            subtitle={formatStage(steepestLog)}
+            title={`${t('recap.biggestClimb')} · ${formatMeters(highestAscentLog.ascentM)}`}
+            subtitle={formatStage(highestAscentLog)}
           />
         )}
         <ListRow
           icon="time"
           tone="success"
           title={`${t('recap.walkingTime')} · ${formatDuration(totalDurationMs)}`}
-          subtitle={t('recap.stages', { count: stageLogs.length })}
+          subtitle={t('common:stageCount', { count: stageLogs.length })}
         />
       </ListCard>
     </>

@@ -1,11 +1,12 @@
-import { getBounds, type StageLog } from '@vieira/core';
+import type { StageLog } from '@vieira/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/theme';
-import type { MapLine, MapMarker } from '../../services/map/MapView';
+import type { MapMarker } from '../../services/map/MapView';
 import { MapCanvas, SectionHeader } from '../Common';
 import { getTrackOutline } from '../Journal/getTrackOutline';
+import { buildTrackLayers } from '../Map/trackLayers';
 
 /** More overnight stops than this would hide the line. */
 const MAX_STOP_COUNT = 10;
@@ -19,27 +20,13 @@ interface RecapMapProps {
 
 function buildLayers({ stageLogs, startName, endName }: RecapMapProps) {
   const segments = stageLogs.flatMap(getTrackOutline);
-  const start = segments.at(0)?.at(0);
-  const end = segments.at(-1)?.at(-1);
-  if (!start || !end) return null;
 
   const stops = stageLogs.slice(0, -1).flatMap((stageLog): MapMarker[] => {
     const coordinates = getTrackOutline(stageLog).at(-1)?.at(-1);
     return coordinates ? [{ id: stageLog.id, coordinates }] : [];
   });
-  return {
-    camera: { bounds: getBounds(segments.flat()) },
-    lines: segments.map((coordinates, index): MapLine => ({
-      id: `track-${index}`,
-      style: 'walked',
-      coordinates,
-    })),
-    markers: [
-      { id: 'start', coordinates: start, label: startName },
-      ...(stops.length <= MAX_STOP_COUNT ? stops : []),
-      { id: 'end', coordinates: end, label: endName, isHighlighted: true },
-    ],
-  };
+  const visibleStops = stops.length <= MAX_STOP_COUNT ? stops : [];
+  return buildTrackLayers(segments, { startName, endName }, visibleStops);
 }
 
 export function RecapMap({ stageLogs, startName, endName }: RecapMapProps) {

@@ -1,4 +1,4 @@
-import type { Route } from '@vieira/core';
+import { isLineIllustrative, type Route } from '@vieira/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,7 +15,7 @@ export function HeroMap({ route, ...mapProps }: MapViewProps & { route: Route })
   return (
     <>
       <MapCanvas {...mapProps} insets={insets} />
-      {route.lineAccuracy === 'approximate' && !route.isCustom && (
+      {isLineIllustrative(route) && (
         <Row justify="flex-end" style={[styles.disclaimer, { top }]}>
           <Pill tone="surface" icon="information-circle" label={t('stage.notForNavigation')} />
         </Row>

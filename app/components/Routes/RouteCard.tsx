@@ -5,7 +5,7 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { useIsRouteLocked } from '../../hooks/routes/useIsRouteLocked';
 import { useFormatter } from '../../hooks/useFormatter';
 import { AppText, Pill, Row, Touchable } from '../Common';
-import { CoverScrim } from '../Covers/CoverScrim';
+import { CoverCaption } from '../Covers/CoverCaption';
 import { RouteCover } from '../Covers/RouteCover';
 
 interface RouteCardProps {
@@ -25,8 +25,7 @@ export function RouteCard({ route, onOpen, onUnlock }: RouteCardProps) {
       style={styles.card}
     >
       <RouteCover routeId={route.id} />
-      <View style={styles.caption}>
-        <CoverScrim />
+      <CoverCaption>
         <AppText variant="heading" color="onPrimary" numberOfLines={2}>
           {route.name[language]}
         </AppText>
@@ -39,9 +38,13 @@ export function RouteCard({ route, onOpen, onUnlock }: RouteCardProps) {
             icon="walk"
             label={formatKm(route.totalKm, route.isCustom ? 1 : 0)}
           />
-          <Pill tone="overlay" icon="flag" label={t('stageCount', { count: route.stageCount })} />
+          <Pill
+            tone="overlay"
+            icon="flag"
+            label={t('common:stageCount', { count: route.stageCount })}
+          />
         </Row>
-      </View>
+      </CoverCaption>
       {isLocked && (
         <View style={styles.lock}>
           <Pill tone="surface" icon="lock-closed" label={t('locked.label')} />
@@ -54,11 +57,9 @@ export function RouteCard({ route, onOpen, onUnlock }: RouteCardProps) {
 const styles = StyleSheet.create({
   card: {
     minHeight: 196,
-    justifyContent: 'flex-end',
     overflow: 'hidden',
     borderRadius: RADIUS.cover,
   },
-  caption: { padding: SPACING.lg, paddingTop: SPACING.xxl },
   pills: { marginTop: SPACING.sm },
   lock: { position: 'absolute', top: SPACING.lg, left: SPACING.lg },
 });

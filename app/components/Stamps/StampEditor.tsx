@@ -1,10 +1,10 @@
-import { getLocalDate, listStampDates, MAX_LOCATION_NAME_LENGTH } from '@vieira/core';
+import { listStampDates, MAX_LOCATION_NAME_LENGTH } from '@vieira/core';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCloseGuard } from '../../hooks/photos/useCloseGuard';
 import { useStampForm, type StampFormTarget } from '../../hooks/photos/useStampForm';
-import { useNow } from '../../hooks/useNow';
+import { useCloseGuard } from '../../hooks/useCloseGuard';
+import { useToday } from '../../hooks/useNow';
 import { useToast } from '../../hooks/useToast';
 import {
   Button,
@@ -25,7 +25,7 @@ export function StampEditor(target: StampFormTarget) {
   const { session, walk, stamp } = target;
   const { t } = useTranslation(['stamps', 'common']);
   const showToast = useToast();
-  const today = getLocalDate(useNow());
+  const today = useToday();
   const [openSheet, setOpenSheet] = useState<'delete' | 'discard' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const form = useStampForm(target, handleSaved);

@@ -13,10 +13,10 @@ import { getRowCountStore, postCache, showMoreRows } from '../../controllers/tra
 import { watchPosts } from '../../controllers/trail/watchPosts';
 import { useVisiblePosts } from '../../hooks/trail/useNearbyPosts';
 import { usePostActions } from '../../hooks/trail/usePostActions';
-import { useQueuedOperations } from '../../hooks/trail/useQueuedOperations';
 import { useTrailListener } from '../../hooks/trail/useTrailListener';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
+import { useQueuedOperations } from '../../hooks/useQueuedOperations';
 import {
   Button,
   Card,
@@ -71,7 +71,7 @@ export function BoardSection({
   const renderItem = ({ item }: { item: BoardItem }) => (
     <Card style={styles.card}>
       {'queueKey' in item ? (
-        <QueuedPostContent session={session} post={item} onDelete={actions.setPostIdToDelete} />
+        <QueuedPostContent session={session} post={item} onDelete={actions.deletion.openSheet} />
       ) : (
         <PostContent post={item} viewer={location} now={now} actions={actions} />
       )}

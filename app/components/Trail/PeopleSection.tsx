@@ -16,7 +16,7 @@ import { buildPeopleRows, type PeopleRow } from './peopleRows';
 import { PersonRow } from './PersonRow';
 import { TrailListFrame } from './TrailListFrame';
 import { TrailStrip } from './TrailStrip';
-import { SharingCard, VisibilityNotice } from './VisibilityControls';
+import { TrailSettingsCard, VisibilityNotice } from './VisibilityControls';
 
 export function PeopleSection({
   session,
@@ -100,7 +100,7 @@ export function PeopleSection({
               )}
             </Column>
           }
-          ListFooterComponent={<SharingCard session={session} />}
+          ListFooterComponent={<TrailSettingsCard session={session} />}
         />
       </TrailListFrame>
       <PersonMenuSheets session={session} menu={menu} />

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import type { PersonMenuTarget } from '../../hooks/connections/usePersonMenu';
-import { useOffsetFormatter } from '../../hooks/trail/useOffsetFormatter';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useOffsetFormatter } from '../../hooks/useOffsetFormatter';
 import { AppText, Avatar, IconButton, ListRow } from '../Common';
 
 interface PersonRowProps {

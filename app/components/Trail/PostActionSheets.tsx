@@ -8,20 +8,19 @@ import { PersonMenuSheets } from '../Moderation/PersonMenuSheets';
 
 export function PostActionSheets({ session, actions }: { session: Session; actions: PostActions }) {
   const { t } = useTranslation(['trail', 'common']);
-  const { authorMenu, postIdToDelete, setPostIdToDelete } = actions;
+  const { item: postId, sheetControl } = actions.deletion;
   return (
     <>
       <ConfirmSheet
         isDestructive
-        isOpen={postIdToDelete !== null}
-        onClose={() => setPostIdToDelete(null)}
+        {...sheetControl}
         title={t('post.deleteTitle')}
         message={t('post.deleteMessage', { limit: MAX_POSTS_PER_DAY })}
         confirmLabel={t('common:delete')}
         confirmIcon="trash"
-        onConfirm={() => postIdToDelete && deletePost(session, postIdToDelete)}
+        onConfirm={() => postId && deletePost(session, postId)}
       />
-      <PersonMenuSheets session={session} menu={authorMenu} />
+      <PersonMenuSheets session={session} menu={actions.authorMenu} />
     </>
   );
 }

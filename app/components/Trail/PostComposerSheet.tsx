@@ -18,7 +18,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useIsOnline } from '../../hooks/useRuntime';
 import { useSession, useSessionStore } from '../../hooks/useSession';
 import { useToast } from '../../hooks/useToast';
-import { AppText, Button, FormTextField, Icon, Row, Sheet, type SheetControl } from '../Common';
+import { AudienceNote, Button, FormTextField, Sheet, type SheetControl } from '../Common';
 import { CommunityRules } from './CommunityRules';
 import { LocationEmptyState } from './LocationEmptyState';
 
@@ -81,7 +81,11 @@ export function PostComposerSheet({ isOpen, onClose }: SheetControl) {
 
   const village = findVillageName(location.route, location.kmAlong);
   return (
-    <Sheet {...sheetProps} title={t('composer.title')} subtitle={t('nearVillage', { village })}>
+    <Sheet
+      {...sheetProps}
+      title={t('composer.title')}
+      subtitle={t('common:nearVillage', { village })}
+    >
       <FormTextField
         multiline
         control={control}
@@ -91,12 +95,7 @@ export function PostComposerSheet({ isOpen, onClose }: SheetControl) {
         characterLimit={MAX_POST_LENGTH}
         error={typedText === abusiveText ? t('refusal.abusiveText') : undefined}
       />
-      <Row align="flex-start">
-        <Icon name="eye-outline" size={16} color="textMuted" />
-        <AppText variant="small" color="textMuted">
-          {t('composer.privacy', { distance: formatKm(TRAIL_RANGE_KM, 0) })}
-        </AppText>
-      </Row>
+      <AudienceNote text={t('composer.privacy', { distance: formatKm(TRAIL_RANGE_KM, 0) })} />
       <Button
         icon="send"
         label={t('composer.submit')}

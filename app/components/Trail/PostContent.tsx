@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '../../constants/theme';
 import type { RoutePosition } from '../../controllers/trail/trailLocation';
-import { useOffsetFormatter } from '../../hooks/trail/useOffsetFormatter';
 import type { PostActions } from '../../hooks/trail/usePostActions';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useOffsetFormatter } from '../../hooks/useOffsetFormatter';
 import { useSession } from '../../hooks/useSession';
 import { AppText, Avatar, Column, IconButton, Pill, Row } from '../Common';
 
@@ -58,7 +58,7 @@ export function PostContent({ post, viewer, now, actions }: PostContentProps) {
       icon="trash-outline"
       tone="plain"
       label={t('post.delete')}
-      onPress={() => actions.setPostIdToDelete(id)}
+      onPress={() => actions.deletion.openSheet(id)}
     />
   ) : (
     <IconButton

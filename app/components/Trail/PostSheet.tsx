@@ -28,13 +28,13 @@ export function PostSheet({ postId, onClose, onLayout }: PostSheetProps) {
   const [shownPost, setShownPost] = useState(post);
   if (post && post !== shownPost) setShownPost(post);
 
-  const isPostGone = postId !== null && !post;
+  const isPostMissing = postId !== null && !post;
   useEffect(() => {
-    if (isPostGone) onClose();
-  }, [isPostGone, onClose]);
+    if (isPostMissing) onClose();
+  }, [isPostMissing, onClose]);
 
   if (!session || !viewer || !shownPost) return null;
-  const isCovered = actions.authorMenu.step !== null || actions.postIdToDelete !== null;
+  const isCovered = actions.authorMenu.step !== null || actions.deletion.sheetControl.isOpen;
   return (
     <>
       <Sheet

@@ -56,7 +56,7 @@ export function QueuedPostContent({ session, post, onDelete }: QueuedPostContent
           <Pill
             icon="time-outline"
             tone="warning"
-            label={t(isOnline ? 'post.sending' : 'post.waiting')}
+            label={t(isOnline ? 'post.sending' : 'common:sync.waitingForSignal')}
           />
         </Row>
       )}

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { Walk } from '@vieira/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Listener } from '../../hooks/trail/useListener';
 import { useFormatter } from '../../hooks/useFormatter';
+import type { Listener } from '../../hooks/useListener';
 import { useNow } from '../../hooks/useNow';
-import { EmptyState, Notice, ScreenScroll } from '../Common';
-import { ListPlaceholder } from './ListPlaceholder';
+import { EmptyState, ListPlaceholder, Notice, ScreenScroll } from '../Common';
 
 interface TrailListFrameProps {
   listener: Listener;
@@ -25,7 +24,7 @@ export function TrailListFrame({
   currentAt,
   children,
 }: TrailListFrameProps) {
-  const { t } = useTranslation(['trail', 'common']);
+  const { t } = useTranslation(['trail', 'common', 'journal']);
   const { formatAge } = useFormatter();
   const navigation = useNavigation();
   const now = useNow();
@@ -40,7 +39,7 @@ export function TrailListFrame({
           icon="pause"
           title={t('location.noWalk.title')}
           message={t('status.pausedMessage')}
-          action={{ label: t('location.openWalk'), icon: 'walk', onPress: openWalk }}
+          action={{ label: t('journal:openWalk'), icon: 'walk', onPress: openWalk }}
         />
       </ScreenScroll>
     );

@@ -2,19 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { isPresenceFresh } from '@vieira/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { SPACING } from '../../constants/theme';
 import type { Session } from '../../controllers/session/Session';
-import { chooseTrailVisibility } from '../../controllers/trail/trailVisibility';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useTrailVisibility } from '../../hooks/trail/useTrailVisibility';
 import { useFormatter } from '../../hooks/useFormatter';
 import { ListCard, ListRow, Notice, SwitchRow } from '../Common';
-
-function useVisibility(session: Session) {
-  const isVisible = useStore(session.userStore, (user) => user.visibleOnTrail);
-  const choice = useAsyncAction((value: boolean) => chooseTrailVisibility(session, value));
-  return { isVisible, setIsVisible: choice.run };
-}
 
 interface VisibilityNoticeProps {
   session: Session;
@@ -27,7 +19,7 @@ interface VisibilityNoticeProps {
 export function VisibilityNotice({ session, recordedAt, now }: VisibilityNoticeProps) {
   const { t } = useTranslation('trail');
   const { formatAge } = useFormatter();
-  const { isVisible, setIsVisible } = useVisibility(session);
+  const { isVisible, setIsVisible } = useTrailVisibility(session);
 
   if (!isVisible) {
     const action = { label: t('visibility.show'), onPress: () => setIsVisible(true) };
@@ -39,10 +31,10 @@ export function VisibilityNotice({ session, recordedAt, now }: VisibilityNoticeP
   );
 }
 
-export function SharingCard({ session }: { session: Session }) {
+export function TrailSettingsCard({ session }: { session: Session }) {
   const { t } = useTranslation(['trail', 'connections']);
   const navigation = useNavigation();
-  const { isVisible, setIsVisible } = useVisibility(session);
+  const { isVisible, setIsVisible } = useTrailVisibility(session);
 
   return (
     <View style={{ paddingTop: SPACING.xl }}>

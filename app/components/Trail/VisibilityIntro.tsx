@@ -2,10 +2,9 @@ import { MINUTE_MS } from '@vieira/core';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Session } from '../../controllers/session/Session';
-import { chooseTrailVisibility } from '../../controllers/trail/trailVisibility';
-import { useOffsetFormatter } from '../../hooks/trail/useOffsetFormatter';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useTrailVisibility } from '../../hooks/trail/useTrailVisibility';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useOffsetFormatter } from '../../hooks/useOffsetFormatter';
 import {
   AppText,
   Avatar,
@@ -32,7 +31,7 @@ export function VisibilityIntro({ session }: { session: Session }) {
   const { formatAge } = useFormatter();
   const { formatOffset } = useOffsetFormatter();
   const { displayName } = useStore(session.userStore);
-  const choice = useAsyncAction((isVisible: boolean) => chooseTrailVisibility(session, isVisible));
+  const { setIsVisible } = useTrailVisibility(session);
 
   return (
     <ScreenScroll>
@@ -64,8 +63,13 @@ export function VisibilityIntro({ session }: { session: Session }) {
         ))}
       </Column>
       <Row wrap>
-        <Button grow variant="tonal" label={t('intro.decline')} onPress={() => choice.run(false)} />
-        <Button grow icon="eye" label={t('visibility.show')} onPress={() => choice.run(true)} />
+        <Button
+          grow
+          variant="tonal"
+          label={t('intro.decline')}
+          onPress={() => setIsVisible(false)}
+        />
+        <Button grow icon="eye" label={t('visibility.show')} onPress={() => setIsVisible(true)} />
       </Row>
     </ScreenScroll>
   );

@@ -1,7 +1,7 @@
 import { buildSeedPresence } from '../../../dev/seed/seedTrail';
 import { layOutStrip } from './stripLayout';
 
-/** Draws the viewer at km 100 as `V`, the stage end as `H` and other slots as their head count. */
+/** Draws the viewer at km 100 as `V`, the stage end as `H` and other slots as their number of people. */
 function drawStrip(behindKms: number[], aheadKms: number[], stageEndKm: number | null): string {
   const createPeople = (kms: number[]) =>
     kms.map((kmAlong) =>

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import type { WalkDay } from '@vieira/core';
+import { isLineIllustrative, type WalkDay } from '@vieira/core';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import type { Session } from '../../controllers/session/Session';
+import { useWalkMapLayers } from '../../hooks/walk/useWalkMapLayers';
 import { ATTRIBUTION_HEIGHT, type MapCamera } from '../../services/map/MapView';
 import { Column, IconButton, MapCanvas, Pill, Row } from '../Common';
 import { PinSheet } from '../Map/PinSheet';
 import { getSectionCamera } from '../Map/routeLayers';
 import { ActiveWalkMenu } from './ActiveWalkMenu';
 import { EmergencySheet } from './EmergencySheet';
-import { useWalkMapLayers } from './useWalkMapLayers';
 import { WalkStatusPill } from './WalkStatusPill';
 
 const FOLLOW_ZOOM = 12;
@@ -78,7 +78,7 @@ export function ActiveWalkMap({ session, day }: { session: Session; day: WalkDay
           <WalkStatusPill day={day} />
           <ActiveWalkMenu session={session} day={day} />
         </Row>
-        {route.lineAccuracy === 'approximate' && !route.isCustom && (
+        {isLineIllustrative(route) && (
           <Row justify="center" style={styles.passThrough}>
             <Pill
               tone="surface"

@@ -2,15 +2,14 @@ import { findNearestVillage, measureDistanceM, type Coordinates, type Route } fr
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { RADIUS, SPACING } from '../../constants/theme';
-import { useOpenUrl } from '../../hooks/routes/useOpenUrl';
+import type { DevicePosition } from '../../controllers/walk/devicePosition';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
-import { useServices } from '../../hooks/useRuntime';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { createStylesHook } from '../../hooks/useTheme';
-import { useToast } from '../../hooks/useToast';
 import { useDevicePosition } from '../../hooks/walk/useDevicePosition';
-import type { DevicePosition } from '../../controllers/walk/devicePosition';
 import { AppText, Button, Column, Notice, Sheet, type SheetControl } from '../Common';
 import { LocationAccessSheet } from './LocationAccessSheet';
 
@@ -25,10 +24,9 @@ function formatCoordinates([lon, lat]: Coordinates): string {
 
 function PositionCard({ route, position }: { route: Route; position: DevicePosition }) {
   const { coordinates, recordedAt } = position;
-  const { t } = useTranslation(['walk', 'common']);
+  const { t } = useTranslation('walk');
   const { language, formatKm, formatAge } = useFormatter();
-  const { device } = useServices();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const now = useNow();
   const village = findNearestVillage(route, coordinates);
   const villageText =
@@ -38,10 +36,7 @@ function PositionCard({ route, position }: { route: Route; position: DevicePosit
       place: village.name,
     });
   const description = compact([villageText, route.name[language]]).join(' · ');
-  const copy = useAsyncAction(async () => {
-    await device.copyText(`${formatCoordinates(coordinates)}\n${description}`);
-    showToast(t('common:copied'));
-  });
+  const copyPosition = () => copyText(`${formatCoordinates(coordinates)}\n${description}`);
 
   return (
     <>
@@ -57,7 +52,12 @@ function PositionCard({ route, position }: { route: Route; position: DevicePosit
           {t('emergency.measured', { age: formatAge(recordedAt, now) })}
         </AppText>
       </Column>
-      <Button variant="tonal" icon="copy-outline" label={t('emergency.copy')} onPress={copy.run} />
+      <Button
+        variant="tonal"
+        icon="copy-outline"
+        label={t('emergency.copy')}
+        onPress={copyPosition}
+      />
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  getLocalDate,
   getPhoneUrl,
   groupHostelsByVillage,
   listReachableHostels,
@@ -13,11 +12,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useHostelFacts } from '../../hooks/routes/useHostelFacts';
-import { useOpenUrl } from '../../hooks/routes/useOpenUrl';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useNow';
+import { useOffsetFormatter } from '../../hooks/useOffsetFormatter';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { createStylesHook } from '../../hooks/useTheme';
-import { useOffsetLabel } from '../../hooks/walk/useOffsetLabel';
 import { AppText, Column, IconButton, ListRow, Sheet } from '../Common';
 import { HostelRow } from '../Hostels/HostelRow';
 
@@ -32,9 +31,10 @@ function HostelCard({ hostel, offsetKm, onPress }: HostelCardProps) {
   const { t } = useTranslation(['walk', 'routes']);
   const { formatKm } = useFormatter();
   const { bedsText } = useHostelFacts(hostel);
-  const formatOffset = useOffsetLabel();
+  const { describeOffset } = useOffsetFormatter(t('hostels.here'));
   const openUrl = useOpenUrl();
-  const facts = offsetKm >= 0 ? [t('hostels.next'), formatKm(offsetKm)] : [formatOffset(offsetKm)];
+  const facts =
+    offsetKm >= 0 ? [t('hostels.next'), formatKm(offsetKm)] : [describeOffset(offsetKm)];
   return (
     <View style={useStyles().card}>
       <ListRow
@@ -60,9 +60,9 @@ function HostelCard({ hostel, offsetKm, onPress }: HostelCardProps) {
 export function NextHostel({ day: { route, kmAlong } }: { day: WalkDay }) {
   const { t } = useTranslation('walk');
   const navigation = useNavigation();
-  const formatOffset = useOffsetLabel();
+  const { describeOffset } = useOffsetFormatter(t('hostels.here'));
   const [isListOpen, setIsListOpen] = useState(false);
-  const hostels = listReachableHostels(route, kmAlong, getLocalDate(useNow()));
+  const hostels = listReachableHostels(route, kmAlong, useToday());
   const nextHostel = hostels.find((hostel) => hostel.kmAlong >= kmAlong) ?? hostels.at(-1);
   if (!nextHostel) return null;
 
@@ -91,7 +91,7 @@ export function NextHostel({ day: { route, kmAlong } }: { day: WalkDay }) {
                 key={hostel.id}
                 hostel={hostel}
                 hasCallAction
-                distanceLabel={formatOffset(hostel.kmAlong - kmAlong)}
+                distanceLabel={describeOffset(hostel.kmAlong - kmAlong)}
                 onPress={() =>
                   navigation.navigate('HostelDetail', { routeId: route.id, hostelId: hostel.id })
                 }

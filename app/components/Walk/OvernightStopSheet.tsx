@@ -9,7 +9,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useOffsetLabel } from '../../hooks/walk/useOffsetLabel';
+import { useOffsetFormatter } from '../../hooks/useOffsetFormatter';
 import { Button, Column, FormTextField, ListRow, Sheet, type SheetControl } from '../Common';
 
 const COLLAPSED_STOP_COUNT = 4;
@@ -37,7 +37,7 @@ interface OvernightStopSheetProps extends SheetControl {
 export function OvernightStopSheet(props: OvernightStopSheetProps) {
   const { position, initialPlace, renderActions, ...sheetProps } = props;
   const { t } = useTranslation('walk');
-  const formatOffset = useOffsetLabel();
+  const { describeOffset } = useOffsetFormatter(t('hostels.here'));
   const [isExpanded, setIsExpanded] = useState(false);
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(formSchema),
@@ -70,7 +70,7 @@ export function OvernightStopSheet(props: OvernightStopSheetProps) {
               icon={stop.kind === 'hostel' ? 'bed' : 'home'}
               tone={stop.kind === 'hostel' ? 'primary' : 'info'}
               title={stop.name}
-              subtitle={formatOffset(stop.kmAlong - position.kmAlong)}
+              subtitle={describeOffset(stop.kmAlong - position.kmAlong)}
               isSelected={stop.name === overnightPlace}
               onPress={() => selectStop(stop)}
             />

@@ -1,6 +1,6 @@
 import {
   getCompostelaEligibility,
-  splitIntoStages,
+  splitSectionIntoStages,
   type Route,
   type WalkSection,
 } from '@vieira/core';
@@ -23,9 +23,9 @@ function measureSectionKm({ start, end }: WalkSection): number {
 
 /** The distance, profile and stages of the chosen part of a route. */
 export function SectionPreview({ route, section }: { route: Route; section: WalkSection }) {
-  const { t } = useTranslation('walk');
+  const { t } = useTranslation(['walk', 'common']);
   const { formatKm, formatNumber } = useFormatter();
-  const stages = splitIntoStages(route, section);
+  const stages = splitSectionIntoStages(route, section);
   const totalKm = measureSectionKm(section);
   const eligibility = getCompostelaEligibility(section);
   const getLineSection = ({ start, end }: WalkSection) => ({
@@ -63,7 +63,7 @@ export function SectionPreview({ route, section }: { route: Route; section: Walk
           <ListRow
             key={stage.end.kmAlong}
             title={stage.end.name}
-            subtitle={`${t('day', { number: index + 1 })} · ${formatKm(measureSectionKm(stage))}`}
+            subtitle={`${t('common:day.number', { number: index + 1 })} · ${formatKm(measureSectionKm(stage))}`}
             trailing={<ElevationSparkline {...getLineSection(stage)} />}
           />
         ))}

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
+import { MIN_OFFSET_KM } from '../../hooks/useOffsetFormatter';
 import { useWalkRecords } from '../../hooks/useRecords';
-import { MIN_OFFSET_KM } from '../../hooks/walk/useOffsetLabel';
 import { Pill, Row, Touchable } from '../Common';
 
 const AMENITY_PILLS = [

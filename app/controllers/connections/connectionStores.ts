@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { definePersistedStore } from '../../stores/definePersistedStore';
 import { memoizePerOwner } from '../../stores/memoizePerOwner';
 import type { Session } from '../session/Session';
-import type { ListenerStatus } from '../trail/watchWithStatus';
+import type { ListenerStatus } from '../sync/watchWithStatus';
 
 export const connectionCache = definePersistedStore(
   'connections/list',

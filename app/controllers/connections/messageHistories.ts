@@ -11,7 +11,7 @@ import { isEqual, noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { memoizePerOwner } from '../../stores/memoizePerOwner';
 import type { Session } from '../session/Session';
-import type { ListenerEvents } from '../trail/watchWithStatus';
+import type { ListenerEvents } from '../sync/watchWithStatus';
 import { connectionCache } from './connectionStores';
 
 /** Keeps a conversation of the longest messages under Android's 2 MB limit for one value. */

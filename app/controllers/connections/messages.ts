@@ -7,7 +7,7 @@ import {
 import * as z from 'zod';
 import type { Session } from '../session/Session';
 import { defineOperation } from '../sync/defineOperation';
-import { listQueuedItems, type QueuedOperations } from '../trail/queuedItems';
+import { listQueuedItems, type QueuedOperations } from '../sync/queuedItems';
 import { connectionCache } from './connectionStores';
 import { updateHistory } from './messageHistories';
 

@@ -11,8 +11,8 @@ import * as z from 'zod';
 import type { Session } from '../session/Session';
 import { receiveUserFields } from '../session/userSettings';
 import { defineOperation } from '../sync/defineOperation';
-import { listQueuedItems, type QueuedOperations } from '../trail/queuedItems';
-import type { ListenerEvents } from '../trail/watchWithStatus';
+import { listQueuedItems, type QueuedOperations } from '../sync/queuedItems';
+import type { ListenerEvents } from '../sync/watchWithStatus';
 import { blockCache, connectionCache } from './connectionStores';
 import { receiveConnections } from './receiveConnections';
 

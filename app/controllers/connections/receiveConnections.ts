@@ -1,7 +1,7 @@
 import { hasUnreadMessage, type Connection } from '@vieira/core';
 import { differenceBy, noop, omit } from 'es-toolkit';
 import type { Session } from '../session/Session';
-import { watchWithStatus } from '../trail/watchWithStatus';
+import { watchWithStatus } from '../sync/watchWithStatus';
 import { connectionCache, getConnectionStatusStore, messageDrafts } from './connectionStores';
 import { deleteHistory, fetchNewMessages } from './messageHistories';
 

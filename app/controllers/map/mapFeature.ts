@@ -1,4 +1,4 @@
 import type { Feature } from '../runtime/Runtime';
-import { restoreRouteSelection } from './routeSelection';
+import { mapRoutePreference } from './routeSelection';
 
-export const mapFeature: Feature = { startRuntime: restoreRouteSelection };
+export const mapFeature: Feature = { startRuntime: mapRoutePreference.restoreStore };

@@ -1,6 +1,7 @@
 import { createTestServices } from '../../../test/utils/createTestServices';
+import { flushPromises } from '../../../test/utils/flushPromises';
 import { startRuntime } from '../../../test/utils/startRuntime';
-import { getRouteSelectionStore, resolveMapRouteId, saveRouteSelection } from './routeSelection';
+import { mapRoutePreference, resolveMapRouteId, saveRouteSelection } from './routeSelection';
 
 const AVAILABLE_ROUTE_IDS = ['frances', 'norte', 'ingles'];
 const walk = { id: 'walk-1', routeId: 'ingles' };
@@ -26,6 +27,9 @@ it('ignores a selected route that is locked or deleted', () => {
 it('restores the selection after a restart', async () => {
   const services = createTestServices();
   const selection = { routeId: 'norte', walkId: null };
-  await saveRouteSelection(await startRuntime(services), selection);
-  expect(getRouteSelectionStore(await startRuntime(services)).getState()).toEqual({ selection });
+  saveRouteSelection(await startRuntime(services), selection);
+  await flushPromises();
+  expect(mapRoutePreference.getStore(await startRuntime(services)).getState()).toEqual({
+    selection,
+  });
 });

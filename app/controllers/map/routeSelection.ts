@@ -1,10 +1,8 @@
 import { idSchema, type Walk } from '@vieira/core';
 import * as z from 'zod';
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import { memoizePerOwner } from '../../stores/memoizePerOwner';
+import { definePersistedStore } from '../../stores/definePersistedStore';
 import type { Runtime } from '../runtime/Runtime';
 
-const STORAGE_KEY = 'mapRouteSelection';
 const DEFAULT_ROUTE_ID = 'frances';
 
 const routeSelectionSchema = z.object({
@@ -14,22 +12,14 @@ const routeSelectionSchema = z.object({
 });
 type RouteSelection = z.infer<typeof routeSelectionSchema>;
 
-interface RouteSelectionState {
-  selection: RouteSelection | null;
-}
-
-export const getRouteSelectionStore = memoizePerOwner<Runtime, StoreApi<RouteSelectionState>>(() =>
-  createStore<RouteSelectionState>(() => ({ selection: null })),
+export const mapRoutePreference = definePersistedStore(
+  'mapRoutePreference',
+  z.object({ selection: routeSelectionSchema.nullable() }),
+  { selection: null },
 );
 
-export async function restoreRouteSelection(runtime: Runtime): Promise<void> {
-  const selection = await runtime.storage.readValue(STORAGE_KEY, routeSelectionSchema);
-  getRouteSelectionStore(runtime).setState({ selection });
-}
-
-export function saveRouteSelection(runtime: Runtime, selection: RouteSelection): Promise<void> {
-  getRouteSelectionStore(runtime).setState({ selection });
-  return runtime.storage.writeValue(STORAGE_KEY, selection);
+export function saveRouteSelection(runtime: Runtime, selection: RouteSelection): void {
+  mapRoutePreference.getStore(runtime).setState({ selection });
 }
 
 /** Returns the route of the Map tab. A selection holds until another walk becomes current. */

@@ -1,5 +1,6 @@
 import {
   AppError,
+  createRefusal,
   limitImageSize,
   MEDIA_LIMITS,
   stripJpegMetadata,
@@ -47,7 +48,7 @@ export async function encodeMedia(
     };
   } catch (cause) {
     if (cause instanceof AppError) throw cause;
-    throw new AppError('refused', `Cannot convert ${uri}`, { reason: 'unreadableImage', cause });
+    throw createRefusal('unreadableImage', `Cannot convert ${uri}`, cause);
   } finally {
     decodedImage?.releaseMemory();
   }

@@ -23,7 +23,7 @@ beforeEach(async () => {
   await flushPromises();
 });
 
-const acceptDeletion = () => services.functionClient.setHandler(deleteAccountCallable, () => ({}));
+const acceptDeletion = () => services.functionClient.setHandler(deleteAccountCallable, () => null);
 const confirmDeletion = () =>
   services.functionClient.setHandler(getDeletionStatusCallable, () => ({ isDeleted: true }));
 

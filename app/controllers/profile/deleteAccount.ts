@@ -4,10 +4,10 @@ import type { Account } from '../../services/auth/AuthService';
 import { eraseUserFiles } from '../photos/localMedia';
 import type { Runtime } from '../runtime/Runtime';
 import { runInBackground, showToast } from '../runtime/toasts';
+import { redeemSignInCode } from '../session/codeSignIn';
 import { getUserStorage } from '../session/openSession';
 import type { Session } from '../session/Session';
 import { signOut } from '../session/sessionLifecycle';
-import { redeemSignInCode } from './codeSignIn';
 
 /** Holds the id of each account that may have been deleted and whose local copy remains. */
 const REQUEST_KEY_PREFIX = 'deletionRequests/';

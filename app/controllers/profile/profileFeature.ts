@@ -1,8 +1,8 @@
 import { noop } from 'es-toolkit';
+import { completeUnfinishedPurchases } from '../purchases/purchases';
 import type { Feature, Runtime } from '../runtime/Runtime';
 import { watchWhileConnected } from '../sync/watchWhileConnected';
 import { completeInterruptedDeletions, watchRemoteDeletion } from './deleteAccount';
-import { completeUnfinishedPurchases } from './purchases';
 
 /** Runs `task` each time the app is online in the foreground again. Returns the stop function. */
 function runWhenConnected(runtime: Runtime, task: () => Promise<void>): () => void {

@@ -1,9 +1,9 @@
 import { connectionsFeature } from '../connections/connectionsFeature';
-import { followersFeature } from '../followers/followersFeature';
 import { mapFeature } from '../map/mapFeature';
 import { offlineMapsFeature } from '../offlineMaps/offlineMapsFeature';
 import { photosFeature } from '../photos/photosFeature';
 import { profileFeature } from '../profile/profileFeature';
+import { pushFeature } from '../push/pushFeature';
 import { syncFeature } from '../sync/syncFeature';
 import { trailFeature } from '../trail/trailFeature';
 import { walkFeature } from '../walk/walkFeature';
@@ -14,7 +14,7 @@ export const FEATURES: readonly Feature[] = [
   syncFeature,
   walkFeature,
   photosFeature,
-  followersFeature,
+  pushFeature,
   trailFeature,
   connectionsFeature,
   mapFeature,

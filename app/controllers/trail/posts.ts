@@ -3,30 +3,21 @@ import {
   createRefusal,
   deletePostCallable,
   getRefusalReason,
-  idSchema,
   POST_LIFETIME_MS,
   POST_REFUSAL_REASONS,
-  postTextSchema,
-  sharedKmSchema,
+  postRequestSchema,
   timestampSchema,
   type BulletinPost,
 } from '@vieira/core';
 import { omit } from 'es-toolkit';
-import * as z from 'zod';
 import type { Session } from '../session/Session';
 import { defineOperation } from '../sync/defineOperation';
+import { listQueuedItems, type QueuedOperations } from '../sync/queuedItems';
 import { getRecordKey } from '../sync/uploadRecord';
-import { listQueuedItems, type QueuedOperations } from './queuedItems';
 import type { OnRouteLocation } from './trailLocation';
 import { postCache, trailFlags } from './trailStores';
 
-const queuedPostSchema = z.object({
-  id: idSchema,
-  walkId: idSchema,
-  kmAlong: sharedKmSchema,
-  text: postTextSchema,
-  writtenAt: timestampSchema,
-});
+const queuedPostSchema = postRequestSchema.extend({ writtenAt: timestampSchema });
 const deletionSchema = deletePostCallable.requestSchema;
 
 /** A post and its deletion share a key, so that deleting cancels a post that is still queued. */

@@ -15,7 +15,7 @@ async function startWalking({ isVisible = true } = {}) {
   await chooseTrailVisibility(session, isVisible);
   await flushPromises();
 
-  async function moveTo(fields: Partial<WalkPosition>): Promise<void> {
+  async function publishPosition(fields: Partial<WalkPosition>): Promise<void> {
     const recordedAt = services.clock.getTime();
     session.positionStore.setState({
       position: {
@@ -30,20 +30,20 @@ async function startWalking({ isVisible = true } = {}) {
     await publishPresence(session);
     await flushPromises();
   }
-  await moveTo({});
+  await publishPosition({});
   return {
     services,
     session,
     walk,
-    moveTo,
+    publishPosition,
     listPresence: () => services.trailBackend.store.getState().people,
   };
 }
 
 it('publishes the rounded km and the time of the fix, without coordinates', async () => {
-  const { session, moveTo, listPresence } = await startWalking();
+  const { session, publishPosition, listPresence } = await startWalking();
   const recordedAt = Date.now() - HOUR_MS;
-  await moveTo({ kmAlong: 100.37, recordedAt });
+  await publishPosition({ kmAlong: 100.37, recordedAt });
   expect(listPresence()).toEqual([
     {
       userId: session.userId,
@@ -69,16 +69,16 @@ it('publishes as soon as the user becomes visible', async () => {
 });
 
 it('does not queue a write that fails', async () => {
-  const { services, session, moveTo } = await startWalking();
+  const { services, session, publishPosition } = await startWalking();
   services.trailBackend.writePresence = () =>
     Promise.reject(new AppError('timeout', 'No response'));
-  await moveTo({ kmAlong: 101 });
+  await publishPosition({ kmAlong: 101 });
   expect(session.queue.store.getState().operations.size).toBe(0);
 });
 
 it('removes presence more than 5 km from the route', async () => {
-  const { moveTo, listPresence } = await startWalking();
-  await moveTo({ offsetM: 5001 });
+  const { publishPosition, listPresence } = await startWalking();
+  await publishPosition({ offsetM: 5001 });
   expect(listPresence()).toEqual([]);
 });
 
@@ -88,10 +88,10 @@ it.each([
 ])(
   "prefers another phone's newer progress with isOffRoute %s",
   async (isOffRoute, expectedPresence) => {
-    const { session, walk, moveTo, listPresence } = await startWalking();
+    const { session, walk, publishPosition, listPresence } = await startWalking();
     const progress = { kmAlong: 110, recordedAt: Date.now(), isOffRoute };
     await session.records.walks.updateRecord(walk.id, { progress });
-    await moveTo({ recordedAt: Date.now() - HOUR_MS });
+    await publishPosition({ recordedAt: Date.now() - HOUR_MS });
     expect(listPresence()).toMatchObject(expectedPresence);
   },
 );
@@ -117,17 +117,17 @@ it('removes presence after a restart when the walk was finished offline', async 
 });
 
 it('republishes after a queued removal when the walker is back on the route', async () => {
-  const { services, moveTo, listPresence } = await startWalking();
+  const { services, publishPosition, listPresence } = await startWalking();
   services.connectivity.setOnline(false);
-  await moveTo({ offsetM: 9000 });
-  await moveTo({ kmAlong: 104 });
+  await publishPosition({ offsetM: 9000 });
+  await publishPosition({ kmAlong: 104 });
   services.connectivity.setOnline(true);
   await flushPromises();
   expect(listPresence()).toMatchObject([{ kmAlong: 104 }]);
 });
 
 it('does not let a slow write undo a removal', async () => {
-  const { services, session, moveTo, listPresence } = await startWalking();
+  const { services, session, publishPosition, listPresence } = await startWalking();
   const { writePresence } = services.trailBackend;
   let releaseWrite = noop;
   const delay = new Promise<void>((resolve) => (releaseWrite = resolve));
@@ -135,7 +135,7 @@ it('does not let a slow write undo a removal', async () => {
   void publishPresence(session);
   await flushPromises();
 
-  await moveTo({ offsetM: 9000 });
+  await publishPosition({ offsetM: 9000 });
   releaseWrite();
   await flushPromises();
   expect(listPresence()).toEqual([]);

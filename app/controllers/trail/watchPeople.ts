@@ -2,10 +2,10 @@ import { findNextStageEnd, getPeopleRanges, PEOPLE_LIST_NAMES, type Presence } f
 import { orderBy, uniqBy } from 'es-toolkit';
 import { getHiddenUserIds } from '../connections/moderation';
 import type { Session } from '../session/Session';
+import type { ListenerEvents } from '../sync/watchWithStatus';
 import type { RoutePosition } from './trailLocation';
 import { getRowCountStore, peopleCache } from './trailStores';
 import { watchPages, type PagedResult } from './watchPages';
-import type { ListenerEvents } from './watchWithStatus';
 
 const PAGE_SIZE = 15;
 

@@ -1,10 +1,10 @@
 import { getTrailRange, type BulletinPost } from '@vieira/core';
 import { getHiddenUserIds } from '../connections/moderation';
 import type { Session } from '../session/Session';
+import type { ListenerEvents } from '../sync/watchWithStatus';
 import type { RoutePosition } from './trailLocation';
 import { getRowCountStore, postCache } from './trailStores';
 import { watchPages } from './watchPages';
-import type { ListenerEvents } from './watchWithStatus';
 
 const PAGE_SIZE = 30;
 

@@ -111,7 +111,7 @@ export async function pauseWalk(session: Session): Promise<void> {
 }
 
 /** Starts the work that follows a stored ending. None of it can undo the ending. */
-function announceEnding(session: Session, stage: OpenStage | null): void {
+function startPostEndingTasks(session: Session, stage: OpenStage | null): void {
   session.services.device.playHaptic('success');
   void sendProgress(session);
   if (stage) void saveToHealthStore(session, stage.id);
@@ -125,7 +125,7 @@ export function endStage(session: Session, walkId: string, ending: StageEnding):
     const closedStage = closeStage(stage, session.services.clock.getTime());
     await saveOpenStage(session, { ...closedStage, ending: stageEndingSchema.parse(ending) });
     await reconcileStages(session);
-    announceEnding(session, stage);
+    startPostEndingTasks(session, stage);
     void prefetchWalkForecasts(session);
   });
 }
@@ -141,7 +141,7 @@ export function finishWalk(session: Session, walkId: string): Promise<void> {
       ...getFinishFields(services.clock.getTime()),
     });
     await reconcileStages(session);
-    announceEnding(session, stage);
+    startPostEndingTasks(session, stage);
   });
 }
 

@@ -1,4 +1,10 @@
-import { isNearRoute, roundSharedKm, SECOND_MS, type OpenStage, type Walk } from '@vieira/core';
+import {
+  isProgressMeasurable,
+  roundSharedKm,
+  SECOND_MS,
+  type OpenStage,
+  type Walk,
+} from '@vieira/core';
 import { noop, round } from 'es-toolkit';
 import pTimeout from 'p-timeout';
 import type { Session } from '../session/Session';
@@ -23,7 +29,11 @@ export function getProgressFields(stage: OpenStage): Partial<Pick<Walk, 'openSta
   const { id, date, distanceKm, position } = stage;
   const openStage = { id, date, km: round(distanceKm, 2) };
   if (!position) return { openStage };
-  const progress = createProgress(stage.kmAlong, position.recordedAt, !isNearRoute(position));
+  const progress = createProgress(
+    stage.kmAlong,
+    position.recordedAt,
+    !isProgressMeasurable(position),
+  );
   return { openStage, progress };
 }
 

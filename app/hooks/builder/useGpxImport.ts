@@ -38,7 +38,7 @@ export function useGpxImport(onImported: (draft: RouteDraft) => void) {
     startImport: run,
     isReading: status === 'reading',
     failureMessage: hasFailed ? t(`gpx.refusal.${status}`, LIMITS) : null,
-    dismissFailure: () => setStatus('idle'),
+    clearFailure: () => setStatus('idle'),
   };
 }
 

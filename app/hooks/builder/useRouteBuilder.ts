@@ -15,8 +15,9 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { RouteEditor } from '../../controllers/customRoutes/openRouteEditor';
-import { showFailure, showToast } from '../../controllers/runtime/toasts';
+import { showFailure } from '../../controllers/runtime/toasts';
 import { useRuntime } from '../useRuntime';
+import { useToast } from '../useToast';
 
 /** What a tap on the map does while no waypoint is selected. */
 export const BUILDER_TOOLS = ['draw', 'split'] as const;
@@ -30,6 +31,7 @@ const LIMITS = {
 export function useRouteBuilder(editor: RouteEditor) {
   const { t } = useTranslation('builder');
   const runtime = useRuntime();
+  const showToast = useToast();
   const { draft, history } = useStore(editor.store);
   const [chosenTool, setTool] = useState<(typeof BUILDER_TOOLS)[number]>('draw');
   const [selectedIndex, selectWaypoint] = useState<number | null>(null);
@@ -46,7 +48,7 @@ export function useRouteBuilder(editor: RouteEditor) {
 
   function reportFailure(error: unknown): void {
     const reason = getRefusalReason(error, ROUTE_DRAFT_REFUSAL_REASONS);
-    if (reason) showToast(runtime, t(`refusal.${reason}`, LIMITS), 'danger');
+    if (reason) showToast(t(`refusal.${reason}`, LIMITS), 'danger');
     else showFailure(runtime, error);
   }
 

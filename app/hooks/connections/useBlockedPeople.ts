@@ -2,7 +2,7 @@ import type { Person } from '@vieira/core';
 import { sortBy, unionBy } from 'es-toolkit';
 import { blockCache } from '../../controllers/connections/connectionStores';
 import { listQueuedBlockChanges } from '../../controllers/connections/moderation';
-import { useQueuedOperations } from '../trail/useQueuedOperations';
+import { useQueuedOperations } from '../useQueuedOperations';
 import { useSessionStore } from '../useSession';
 
 export interface BlockedPerson extends Person {

@@ -13,7 +13,7 @@ export function useCameraAccess() {
   const request = useAsyncAction(async () => setAccess(await qrScanner.requestAccess()));
 
   useEffect(() => {
-    if (isForeground) qrScanner.getAccess().then(setAccess, () => setAccess('askable'));
+    if (isForeground) qrScanner.getAccess().then(setAccess, () => setAccess('undetermined'));
   }, [qrScanner, isForeground]);
 
   return { access, requestAccess: request.run };

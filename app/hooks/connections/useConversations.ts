@@ -7,8 +7,8 @@ import {
 } from '../../controllers/connections/connectionStores';
 import { listQueuedMessages, type QueuedMessage } from '../../controllers/connections/messages';
 import { listQueuedDisconnections } from '../../controllers/connections/moderation';
-import type { ListenerStatus } from '../../controllers/trail/watchWithStatus';
-import { useQueuedOperations } from '../trail/useQueuedOperations';
+import type { ListenerStatus } from '../../controllers/sync/watchWithStatus';
+import { useQueuedOperations } from '../useQueuedOperations';
 import { useIsOnline } from '../useRuntime';
 import { useSession, useSessionStore } from '../useSession';
 import { useHiddenUserIds } from './useHiddenUserIds';

@@ -1,12 +1,12 @@
 import { countDaysBetween, getLocalDate } from '@vieira/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../useFormatter';
-import { useNow } from '../useNow';
+import { useToday } from '../useNow';
 
 export function useDayFormatter() {
   const { t } = useTranslation(['connections', 'common']);
   const { formatDate, formatTime } = useFormatter();
-  const today = getLocalDate(useNow());
+  const today = useToday();
 
   function formatDay(date: string, style: 'long' | 'short'): string {
     if (date === today) return t('common:today');

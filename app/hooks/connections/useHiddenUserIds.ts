@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { addQueuedBlocks } from '../../controllers/connections/moderation';
-import { useQueuedOperations } from '../trail/useQueuedOperations';
+import { useQueuedOperations } from '../useQueuedOperations';
 import { useUser } from '../useSession';
 
 export function useHiddenUserIds(): ReadonlySet<string> {

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { getLastReceivedAt, type MessageHistory } from '@vieira/core';
 import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
@@ -10,8 +9,9 @@ import {
 import { markConversationRead } from '../../controllers/connections/messages';
 import { runInBackground } from '../../controllers/runtime/toasts';
 import type { Session } from '../../controllers/session/Session';
-import type { ListenerEvents } from '../../controllers/trail/watchWithStatus';
-import { useListener, type Listener } from '../trail/useListener';
+import type { ListenerEvents } from '../../controllers/sync/watchWithStatus';
+import { useIsOnScreen } from '../useIsOnScreen';
+import { useListener, type Listener } from '../useListener';
 import type { Conversation } from './useConversations';
 
 /** Follows a conversation and marks it read while it is on screen. `history` is null until loaded. */
@@ -22,8 +22,7 @@ export function useMessageHistory(
   const { runtime } = session;
   const { pairId, isUnread } = conversation;
   const history = useStore(getHistoryStore(session), (histories) => histories[pairId] ?? null);
-  const isForeground = useStore(runtime.deviceStore, (state) => state.isForeground);
-  const isOnScreen = useIsFocused() && isForeground;
+  const isOnScreen = useIsOnScreen();
   const listener = useListener(
     useCallback(
       (owner: Session, events: ListenerEvents) => watchHistory(owner, pairId, events),

@@ -1,8 +1,8 @@
 import type { FollowInvite } from '@vieira/core';
 import { countBy, orderBy } from 'es-toolkit';
 import { getInviteState, type InviteState } from '../../controllers/followers/invites';
+import { useQueuedOperations } from '../useQueuedOperations';
 import { useWalkRecords } from '../useRecords';
-import { useSessionStore } from '../useSession';
 
 export interface InviteSummary extends FollowInvite {
   state: InviteState;
@@ -13,11 +13,7 @@ export interface InviteSummary extends FollowInvite {
 export function useInvites(walkId: string): InviteSummary[] {
   const invites = useWalkRecords('followInvites', walkId);
   const encouragements = useWalkRecords('encouragements', walkId);
-  const operations = useSessionStore(
-    (session) => session.queue.store,
-    (state) => state.operations,
-  );
-  if (!operations) return [];
+  const operations = useQueuedOperations();
 
   const messageCounts = countBy(encouragements, ({ inviteId }) => inviteId);
   const summaries = invites.map((invite) => ({

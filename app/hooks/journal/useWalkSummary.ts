@@ -1,7 +1,7 @@
-import { getLocalDate, summarizeWalk, type Walk, type WalkSummary } from '@vieira/core';
+import { summarizeWalk, type Walk, type WalkSummary } from '@vieira/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../useFormatter';
-import { useNow } from '../useNow';
+import { useToday } from '../useNow';
 import { useRouteById, useWalkRecords } from '../useRecords';
 
 export interface LocalizedWalkSummary extends WalkSummary {
@@ -14,7 +14,7 @@ export function useWalkSummary(walk: Walk): LocalizedWalkSummary {
   const { t } = useTranslation();
   const { language, formatDate } = useFormatter();
   const route = useRouteById(walk.routeId);
-  const summary = summarizeWalk(walk, useWalkRecords('stageLogs', walk.id), getLocalDate(useNow()));
+  const summary = summarizeWalk(walk, useWalkRecords('stageLogs', walk.id), useToday());
 
   function formatDateRange(startDate: string, endDate: string | null): string {
     if (endDate === null || endDate === startDate) return formatDate(startDate);

@@ -8,7 +8,7 @@ const COORDINATE_DECIMALS = 5;
 
 /** Returns a text such as "Near Morgade · on the route", or the coordinates far from `route`. */
 export function useLocationText(route: Route | null, [lon, lat]: Coordinates): string {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'common']);
   const { language, formatKm } = useFormatter();
   const location = useMemo(() => route && locatePlace(route, [lon, lat]), [route, lon, lat]);
   if (!route || !location || (location.villageName === null && !location.isNearRoute)) {
@@ -17,7 +17,7 @@ export function useLocationText(route: Route | null, [lon, lat]: Coordinates): s
 
   const { villageName, isOnRoute, offsetM } = location;
   const areaText =
-    villageName === null ? route.name[language] : t('location.nearVillage', { name: villageName });
+    villageName === null ? route.name[language] : t('common:nearVillage', { village: villageName });
   const offsetText = isOnRoute
     ? t('location.onRoute')
     : t('location.offRoute', { distance: formatKm(offsetM / 1000) });

@@ -1,15 +1,13 @@
-import { isRouteLocked, type Route, type RouteSummary, type Walk } from '@vieira/core';
+import type { Route, Walk } from '@vieira/core';
 import { useStore } from 'zustand';
 import {
-  getRouteSelectionStore,
+  mapRoutePreference,
   resolveMapRouteId,
   saveRouteSelection,
 } from '../../controllers/map/routeSelection';
-import { runInBackground } from '../../controllers/runtime/toasts';
-import { useCustomRoutes } from '../routes/useCustomRoutes';
+import { useAvailableRouteIds } from '../routes/useRouteSummaries';
 import { useCurrentWalk, useRouteById } from '../useRecords';
-import { useRuntime, useServices } from '../useRuntime';
-import { useUser } from '../useSession';
+import { useRuntime } from '../useRuntime';
 
 interface MapRoute {
   route: Route;
@@ -18,25 +16,9 @@ interface MapRoute {
   selectRoute: (routeId: string) => void;
 }
 
-/** Returns the current walk's route if it is archived, the user's own routes, then the catalog's. */
-export function useRouteSummaries(): RouteSummary[] {
-  const routes = [...useCustomRoutes(), ...useServices().catalog.listRoutes()];
-  const walkRoute = useRouteById(useCurrentWalk()?.routeId);
-  return walkRoute && !routes.some(({ id }) => id === walkRoute.id)
-    ? [walkRoute, ...routes]
-    : routes;
-}
-
-export function useAvailableRouteIds(): string[] {
-  const entitlements = useUser()?.entitlements ?? [];
-  return useRouteSummaries()
-    .filter((route) => !isRouteLocked(route, entitlements))
-    .map(({ id }) => id);
-}
-
 export function useMapRoute(): MapRoute {
   const runtime = useRuntime();
-  const selection = useStore(getRouteSelectionStore(runtime), (state) => state.selection);
+  const selection = useStore(mapRoutePreference.getStore(runtime), (state) => state.selection);
   const currentWalk = useCurrentWalk();
   // On a new phone, a walk can be restored before its custom route.
   const walk = useRouteById(currentWalk?.routeId) ? currentWalk : null;
@@ -45,10 +27,7 @@ export function useMapRoute(): MapRoute {
   if (!route) throw new Error(`The catalog has no route "${routeId}"`);
 
   function selectRoute(selectedRouteId: string): void {
-    runInBackground(
-      runtime,
-      saveRouteSelection(runtime, { routeId: selectedRouteId, walkId: walk?.id ?? null }),
-    );
+    saveRouteSelection(runtime, { routeId: selectedRouteId, walkId: walk?.id ?? null });
   }
 
   return { route, walk: walk?.routeId === routeId ? walk : null, selectRoute };

@@ -1,6 +1,6 @@
 import type { LegalPage } from '@vieira/core';
-import { useOpenUrl } from '../routes/useOpenUrl';
 import { useFormatter } from '../useFormatter';
+import { useOpenUrl } from '../useOpenUrl';
 import { useServices } from '../useRuntime';
 
 export function useOpenLegalPage(): (page: LegalPage) => void {

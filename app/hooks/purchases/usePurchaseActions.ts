@@ -5,34 +5,36 @@ import {
   purchaseProduct,
   restorePurchases,
   type PurchaseOutcome,
-} from '../../controllers/profile/purchases';
-import { showFailure, showToast } from '../../controllers/runtime/toasts';
+} from '../../controllers/purchases/purchases';
+import { showFailure } from '../../controllers/runtime/toasts';
 import type { Session } from '../../controllers/session/Session';
 import { useAsyncAction } from '../useAsyncAction';
 import { useRuntime } from '../useRuntime';
 import { useRequireSession } from '../useSession';
+import { useToast } from '../useToast';
 
-/** Buys and restores, after sign-in for a guest. `problem` is an outcome that granted nothing. */
+/** Buys and restores, after sign-in for a guest. `failedOutcome` is an outcome that granted nothing. */
 export function usePurchaseActions() {
   const { t } = useTranslation('purchases');
   const runtime = useRuntime();
+  const showToast = useToast();
   const requireSession = useRequireSession();
-  const [problem, setProblem] = useState<PurchaseOutcome | null>(null);
+  const [failedOutcome, setFailedOutcome] = useState<PurchaseOutcome | null>(null);
   const [lastProductId, setLastProductId] = useState<string | null>(null);
 
   async function reportOutcome(request: Promise<PurchaseOutcome>): Promise<void> {
-    setProblem(null);
+    setFailedOutcome(null);
     const outcome = await request;
     if (outcome === 'purchased' || outcome === 'restored') {
       runtime.services.device.playHaptic('success');
-      showToast(runtime, t(`outcome.${outcome}`));
+      showToast(t(`outcome.${outcome}`));
     } else {
-      setProblem(outcome);
+      setFailedOutcome(outcome);
     }
   }
 
   function reportFailure(error: unknown): void {
-    if (getRefusalReason(error, ['storeUnavailable'])) setProblem('storeUnavailable');
+    if (getRefusalReason(error, ['storeUnavailable'])) setFailedOutcome('storeUnavailable');
     else showFailure(runtime, error);
   }
 
@@ -46,8 +48,8 @@ export function usePurchaseActions() {
   );
 
   return {
-    problem,
-    clearProblem: () => setProblem(null),
+    failedOutcome,
+    clearFailedOutcome: () => setFailedOutcome(null),
     purchasingProductId: purchase.isRunning ? lastProductId : null,
     isRestoring: restoration.isRunning,
     startPurchase: (productId: string) =>

@@ -1,7 +1,7 @@
 import { isRouteLocked, type RouteSummary } from '@vieira/core';
-import { useUser } from '../useSession';
+import { useEntitlements } from '../purchases/useEntitlements';
 
 export function useIsRouteLocked(route: RouteSummary | null): boolean {
-  const entitlements = useUser()?.entitlements ?? [];
+  const entitlements = useEntitlements();
   return route !== null && isRouteLocked(route, entitlements);
 }

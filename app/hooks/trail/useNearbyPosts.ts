@@ -6,8 +6,8 @@ import { postCache } from '../../controllers/trail/trailStores';
 import { watchPosts } from '../../controllers/trail/watchPosts';
 import { useHiddenUserIds } from '../connections/useHiddenUserIds';
 import { useNow } from '../useNow';
+import { useQueuedOperations } from '../useQueuedOperations';
 import { useSessionStore } from '../useSession';
-import { useQueuedOperations } from './useQueuedOperations';
 import { useTrailListener } from './useTrailListener';
 import { useTrailLocation } from './useTrailLocation';
 

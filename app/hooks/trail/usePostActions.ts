@@ -1,14 +1,13 @@
-import { useState } from 'react';
 import { usePersonMenu, type PersonMenu } from '../connections/usePersonMenu';
+import { useSheetItem, type SheetItem } from '../useSheetItem';
 
 export interface PostActions {
   authorMenu: PersonMenu;
-  postIdToDelete: string | null;
-  setPostIdToDelete: (postId: string | null) => void;
+  /** The item is the id of the post to delete. */
+  deletion: SheetItem<string>;
 }
 
 /** Holds the state of `PostActionSheets`. */
 export function usePostActions(): PostActions {
-  const [postIdToDelete, setPostIdToDelete] = useState<string | null>(null);
-  return { authorMenu: usePersonMenu(), postIdToDelete, setPostIdToDelete };
+  return { authorMenu: usePersonMenu(), deletion: useSheetItem<string>() };
 }

@@ -1,11 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import type { Session } from '../../controllers/session/Session';
+import type { ListenerEvents } from '../../controllers/sync/watchWithStatus';
 import type { RoutePosition } from '../../controllers/trail/trailLocation';
 import { resetRowCounts } from '../../controllers/trail/trailStores';
-import type { ListenerEvents } from '../../controllers/trail/watchWithStatus';
+import { useListener, type Listener } from '../useListener';
 import { useSession } from '../useSession';
-import { useListener, type Listener } from './useListener';
 
 /** Listens around `position`. Leaving the screen collapses the lists, so a return reads one page. */
 export function useTrailListener(

@@ -1,5 +1,5 @@
 import type { Connection, Message, UserBlock } from '@vieira/core';
-import type { WatchList } from '../trail/TrailBackend';
+import type { WatchList } from '../firebase/createDocumentWatcher';
 
 export type MessageBound = { olderThan: Message } | { sentAfter: number };
 

@@ -9,8 +9,8 @@ import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import * as z from 'zod';
 import { awaitResponse } from '../firebase/awaitResponse';
+import { createDocumentWatcher } from '../firebase/createDocumentWatcher';
 import type { FirebaseClients } from '../firebase/createFirebaseClients';
-import { createDocumentWatcher } from '../trail/createDocumentWatcher';
 import type { MessageBackend, MessageBound } from './MessageBackend';
 
 // The full and the lite SDK each have their own Timestamp class.

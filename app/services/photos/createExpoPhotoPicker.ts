@@ -1,4 +1,4 @@
-import { AppError } from '@vieira/core';
+import { AppError, createRefusal } from '@vieira/core';
 import { Directory, File, Paths } from 'expo-file-system';
 import {
   getPendingResultAsync,
@@ -25,7 +25,7 @@ function convertPickerError(cause: unknown, defaultReason: PhotoRefusalReason): 
     return new AppError('storage', 'The image picker failed on a full disk', { cause });
   }
   const reason = permissionErrorSchema.safeParse(cause).success ? 'cameraDenied' : defaultReason;
-  return new AppError('refused', `The image picker failed: ${reason}`, { reason, cause });
+  return createRefusal(reason, `The image picker failed: ${reason}`, cause);
 }
 
 function listPickedPhotos({ assets }: ImagePickerResult): PickedPhoto[] {
@@ -51,7 +51,7 @@ async function launchPicker({
     });
   }
   const { granted } = await requestCameraPermissionsAsync();
-  if (!granted) throw new AppError('refused', 'Camera access denied', { reason: 'cameraDenied' });
+  if (!granted) throw createRefusal('cameraDenied', 'Camera access denied');
   return launchCameraAsync(options).catch((error: unknown) => {
     throw convertPickerError(error, 'cameraUnavailable');
   });

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
-/** `askable` means that the system prompt can still be shown; `denied` needs the settings app. */
-export type CameraAccess = 'granted' | 'askable' | 'denied';
+/** `undetermined` means that the system prompt can still be shown; `denied` needs the settings app. */
+export type CameraAccess = 'granted' | 'undetermined' | 'denied';
 
 export interface ScannerViewProps {
   /** Called repeatedly for as long as a code stays in view. */

@@ -9,7 +9,7 @@ jest.mock('expo-camera', () => ({
 
 it.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
-  [{ granted: false, canAskAgain: true }, 'askable'],
+  [{ granted: false, canAskAgain: true }, 'undetermined'],
   [{ granted: false, canAskAgain: false }, 'denied'],
 ])('converts the permission %j to %s', async (permission, expectedAccess) => {
   jest

@@ -4,7 +4,7 @@ import type { CameraAccess, QrScanner } from './QrScanner';
 
 function convertPermission({ granted, canAskAgain }: PermissionResponse): CameraAccess {
   if (granted) return 'granted';
-  return canAskAgain ? 'askable' : 'denied';
+  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 export function createExpoQrScanner(): QrScanner {

@@ -1,4 +1,5 @@
-import type { AppError, BulletinPost, KmRange, Presence } from '@vieira/core';
+import type { BulletinPost, KmRange, Presence } from '@vieira/core';
+import type { WatchList } from '../firebase/createDocumentWatcher';
 
 interface PageQuery<Item> extends KmRange {
   routeId: string;
@@ -14,13 +15,6 @@ export interface PresenceQuery extends PageQuery<Presence> {
 }
 
 export type PostQuery = PageQuery<BulletinPost>;
-
-/** Starts a listener and returns the function that stops it. */
-export type WatchList<Query, Item> = (
-  query: Query,
-  onData: (items: Item[]) => void,
-  onError: (error: AppError) => void,
-) => () => void;
 
 export interface TrailBackend {
   writePresence: (presence: Presence) => Promise<void>;

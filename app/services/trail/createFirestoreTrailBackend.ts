@@ -10,8 +10,8 @@ import {
 } from 'firebase/firestore';
 import { deleteDoc, doc, setDoc } from 'firebase/firestore/lite';
 import { awaitResponse } from '../firebase/awaitResponse';
+import { createDocumentWatcher } from '../firebase/createDocumentWatcher';
 import type { FirebaseClients } from '../firebase/createFirebaseClients';
-import { createDocumentWatcher } from './createDocumentWatcher';
 import type { PostQuery, PresenceQuery, TrailBackend } from './TrailBackend';
 
 export function createFirestoreTrailBackend({

@@ -30,7 +30,7 @@ export function createAccountFunctions(services: FunctionServices) {
   return {
     requestSignInCode: createPublicCallable(requestSignInCodeCallable, async (data, request) => {
       await sendSignInCode(services, data, getCallerNetwork(request.rawRequest.headers));
-      return {};
+      return null;
     }),
 
     redeemSignInCode: createPublicCallable(redeemSignInCodeCallable, async (data, request) => {
@@ -44,7 +44,7 @@ export function createAccountFunctions(services: FunctionServices) {
         throw createRefusal('recentSignInRequired', message);
       }
       await eraseAccount(services, auth.uid);
-      return {};
+      return null;
     }),
 
     getDeletionStatus: createPublicCallable(getDeletionStatusCallable, async ({ userId }) => ({

@@ -1,9 +1,9 @@
 import { OWNED_COLLECTIONS } from '@vieira/core';
 import * as logger from 'firebase-functions/logger';
+import { deleteQueryResults } from '../common/deleteQueryResults';
 import { getDeletedAccountReference } from '../common/documents';
 import { eraseConnectionData } from '../connections/eraseConnectionData';
 import type { FunctionServices } from '../FunctionServices';
-import { deleteQueryResults } from '../trail/deleteQueryResults';
 import { eraseTrailData } from '../trail/eraseTrailData';
 import { ignoreUserNotFound } from './ignoreUserNotFound';
 

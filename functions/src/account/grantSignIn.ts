@@ -1,10 +1,10 @@
 import type { SignInGrant } from '@vieira/core';
 import type { UserRecord } from 'firebase-admin/auth';
 import { FieldValue } from 'firebase-admin/firestore';
+import { deleteQueryResults } from '../common/deleteQueryResults';
 import { fetchUser } from '../common/documents';
 import { createToken } from '../common/tokens';
 import type { FunctionServices } from '../FunctionServices';
-import { deleteQueryResults } from '../trail/deleteQueryResults';
 import { ignoreUserNotFound } from './ignoreUserNotFound';
 import { revokeSessions } from './sessionRevocations';
 

@@ -12,6 +12,7 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
+  type Transaction,
 } from 'firebase-admin/firestore';
 import type * as z from 'zod';
 import type { FunctionServices } from '../FunctionServices';
@@ -33,6 +34,15 @@ export function createRecordDocument({ id, ...fields }: OwnedRecord) {
 
 export async function fetchUser(firestore: Firestore, userId: string): Promise<User | null> {
   const snapshot = await firestore.collection('users').doc(userId).get();
+  return userSchema.safeParse(snapshot.data()).data ?? null;
+}
+
+export async function fetchUserInTransaction(
+  firestore: Firestore,
+  transaction: Transaction,
+  userId: string,
+): Promise<User | null> {
+  const snapshot = await transaction.get(firestore.collection('users').doc(userId));
   return userSchema.safeParse(snapshot.data()).data ?? null;
 }
 

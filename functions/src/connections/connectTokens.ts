@@ -9,9 +9,10 @@ import {
 import { Timestamp, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { consumeRateLimit } from '../common/consumeRateLimit';
+import { fetchUserInTransaction } from '../common/documents';
 import { createToken, hashText } from '../common/tokens';
 import type { FunctionServices } from '../FunctionServices';
-import { buildConnection, getConnectionReference, readUser } from './connectionDocuments';
+import { buildConnection, getConnectionReference } from './connectionDocuments';
 
 const MAX_TOKENS_PER_HOUR = 120;
 
@@ -58,8 +59,8 @@ export function redeemConnectToken(
     if (ownerId === userId) throw createRefusal('selfScan', 'token belongs to the caller');
 
     const [owner, scanner] = await Promise.all([
-      readUser(firestore, transaction, ownerId),
-      readUser(firestore, transaction, userId),
+      fetchUserInTransaction(firestore, transaction, ownerId),
+      fetchUserInTransaction(firestore, transaction, userId),
     ]);
     if (!owner || !scanner || scanner.hiddenUserIds.includes(ownerId)) {
       throw createRefusal('userUnavailable', 'The owner of token is unavailable');

@@ -1,5 +1,5 @@
-import { userSchema, type Connection, type Person, type User } from '@vieira/core';
-import type { DocumentReference, Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import type { Connection, Person } from '@vieira/core';
+import type { DocumentReference, Firestore, Query } from 'firebase-admin/firestore';
 import { hashText } from '../common/tokens';
 
 /** Two users have one id in either order, so they can never have two connections. */
@@ -40,13 +40,4 @@ export function queryConnections(firestore: Firestore, userId: string): Query {
 
 export function queryMessages(firestore: Firestore, pairId: string): Query {
   return firestore.collection('messages').where('pairId', '==', pairId);
-}
-
-export async function readUser(
-  firestore: Firestore,
-  transaction: Transaction,
-  userId: string,
-): Promise<User | null> {
-  const snapshot = await transaction.get(firestore.collection('users').doc(userId));
-  return userSchema.safeParse(snapshot.data()).data ?? null;
 }

@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
+import { deleteQueryResults } from '../common/deleteQueryResults';
 import type { FunctionServices } from '../FunctionServices';
-import { deleteQueryResults } from '../trail/deleteQueryResults';
 import {
   getConnectionReference,
   getPairId,

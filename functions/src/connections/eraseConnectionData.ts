@@ -1,6 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import { deleteQueryResults } from '../common/deleteQueryResults';
 import type { FunctionServices } from '../FunctionServices';
-import { deleteQueryResults } from '../trail/deleteQueryResults';
 import { deleteAllConnections } from './deleteConnection';
 
 const USER_ID_FIELDS = [

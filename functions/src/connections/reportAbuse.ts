@@ -2,9 +2,10 @@ import { bulletinPostSchema, DAY_MS, type ReportRequest } from '@vieira/core';
 import type { Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { consumeRateLimit } from '../common/consumeRateLimit';
+import { fetchUserInTransaction } from '../common/documents';
 import type { FunctionServices } from '../FunctionServices';
 import type { AbuseReport } from './abuseReport';
-import { getPairId, queryMessages, readUser } from './connectionDocuments';
+import { getPairId, queryMessages } from './connectionDocuments';
 import { parseMessage } from './conversationState';
 
 const MAX_REPORTS_PER_DAY = 20;
@@ -54,7 +55,11 @@ export async function reportAbuse(
   const evidence = await collectEvidence(firestore, reporterId, request);
   const isNewReport = await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(firestore.collection('abuseReports').doc(request.id));
-    const reportedUser = await readUser(firestore, transaction, request.reportedUserId);
+    const reportedUser = await fetchUserInTransaction(
+      firestore,
+      transaction,
+      request.reportedUserId,
+    );
     if (snapshot.exists || !reportedUser) return false;
 
     await consumeRateLimit(services, transaction, {

@@ -1,7 +1,8 @@
 import { createRefusal, type UserBlock } from '@vieira/core';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { fetchUserInTransaction } from '../common/documents';
 import type { FunctionServices } from '../FunctionServices';
-import { getBlockReference, readUser } from './connectionDocuments';
+import { getBlockReference } from './connectionDocuments';
 import { disconnectUser } from './deleteConnection';
 
 function setMutuallyHidden(
@@ -27,7 +28,7 @@ export async function setUserBlocked(
   if (blockedUserId === ownerId) throw createRefusal('invalidRequest', 'userId is the caller');
 
   await firestore.runTransaction(async (transaction) => {
-    const blockedUser = await readUser(firestore, transaction, blockedUserId);
+    const blockedUser = await fetchUserInTransaction(firestore, transaction, blockedUserId);
     if (!blockedUser) return;
     const reverseBlock = await transaction.get(
       getBlockReference(firestore, blockedUserId, ownerId),

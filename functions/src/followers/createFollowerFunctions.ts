@@ -2,7 +2,6 @@ import { issueFollowLinkCallable } from '@vieira/core';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { createUserCallable } from '../common/createCallable';
 import type { FunctionServices } from '../FunctionServices';
-import { createPushFunctions } from '../push/createPushFunctions';
 import { createWebFunction } from '../web/createWebApp';
 import { createFollowApp } from './createFollowApp';
 import { issueFollowLink } from './issueFollowLink';
@@ -11,7 +10,6 @@ import { invalidateFollowerPages } from './pageVersion';
 export function createFollowerFunctions(services: FunctionServices) {
   const { firestore } = services;
   return {
-    ...createPushFunctions(services),
     follow: createWebFunction(createFollowApp(services)),
     issueFollowLink: createUserCallable(services, issueFollowLinkCallable, issueFollowLink),
     invalidatePagesOnRename: onDocumentUpdated('users/{userId}', async ({ data, params }) => {

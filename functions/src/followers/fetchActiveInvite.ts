@@ -1,10 +1,8 @@
-import { followInviteSchema } from '@vieira/core';
+import { followInviteSchema, tokenSchema } from '@vieira/core';
 import type { Firestore, Timestamp } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { parseRecord } from '../common/documents';
 import { hashText } from '../common/tokens';
-
-const TOKEN_PATTERN = /^[\w-]{43}$/;
 
 const storedInviteSchema = followInviteSchema.extend({
   tokenHash: z.string(),
@@ -18,7 +16,7 @@ export async function fetchActiveInvite(
   firestore: Firestore,
   token: string,
 ): Promise<StoredInvite | null> {
-  if (!TOKEN_PATTERN.test(token)) return null;
+  if (!tokenSchema.safeParse(token).success) return null;
   const query = firestore.collection('followInvites').where('tokenHash', '==', hashText(token));
   const [snapshot] = (await query.limit(1).get()).docs;
   if (!snapshot) return null;

@@ -2,6 +2,7 @@ import {
   findNearestVillage,
   getCoordinates,
   getPointAtKm,
+  getUnloggedOpenStage,
   roundSharedKm,
   type Route,
   type Walk,
@@ -78,7 +79,7 @@ export async function fetchWalkContent(
   if (!user || !route) return null;
 
   const stages = sortBy(unsortedStages, ['endedAt']);
-  const openStage = stages.some(({ id }) => id === walk.openStage?.id) ? null : walk.openStage;
+  const openStage = getUnloggedOpenStage(walk, stages);
   const datedRecords = [...stages, ...places, ...previews, ...(openStage ? [openStage] : [])];
   const dates = uniq(datedRecords.map(({ date }) => date))
     .filter((date) => beforeDate === undefined || date < beforeDate)

@@ -30,7 +30,7 @@ export const TERMS: LegalDocument = {
           de: 'Routen, Herbergsangaben und Vorhersagen können falsch oder veraltet sein. Folge den Wegzeichen, der Beschilderung und deinem eigenen Urteil.',
         },
         {
-          en: 'Vieira is not an emergency service, and a follow page updates only when the walker has signal. In an emergency, call 112.',
+          en: 'Vieira is not an emergency service, and a follower page updates only when the walker has signal. In an emergency, call 112.',
           es: 'Vieira no es un servicio de emergencias, y la página de seguidores solo se actualiza cuando quien camina tiene cobertura. En una emergencia, llama al 112.',
           it: 'Vieira non è un servizio di emergenza, e la pagina per chi segue si aggiorna solo quando chi cammina ha segnale. In caso di emergenza chiama il 112.',
           de: 'Vieira ist kein Notdienst, und eine Begleiter-Seite wird nur bei Empfang aktualisiert. Wähle im Notfall die 112.',

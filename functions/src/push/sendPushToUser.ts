@@ -1,4 +1,4 @@
-import { pushTokenSchema, type Language } from '@vieira/core';
+import { pushTokenSchema, truncateText, type Language } from '@vieira/core';
 import * as logger from 'firebase-functions/logger';
 import { fetchUser } from '../common/documents';
 import type { FunctionServices } from '../FunctionServices';
@@ -6,12 +6,6 @@ import type { PushMessage } from './PushSender';
 
 /** In code points. Keeps a push within the 4 KB that APNs and FCM accept. */
 const MAX_BODY_LENGTH = 240;
-
-function truncateBody(body: string): string {
-  const characters = Array.from(body);
-  if (characters.length <= MAX_BODY_LENGTH) return body;
-  return `${characters.slice(0, MAX_BODY_LENGTH - 1).join('')}…`;
-}
 
 /** Sends one push, in the user's language, to each of their phones. A failed send is only logged. */
 export async function sendPushToUser(
@@ -25,7 +19,7 @@ export async function sendPushToUser(
   ]);
   if (!user) return;
   const { title, body, payload } = createMessage(user.language);
-  const message = { title, body: truncateBody(body), payload };
+  const message = { title, body: truncateText(body, MAX_BODY_LENGTH), payload };
 
   await Promise.all(
     tokenSnapshots.docs.map(async (snapshot) => {

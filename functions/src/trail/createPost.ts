@@ -8,17 +8,17 @@ import {
   roundSharedKm,
   walkSchema,
   type BulletinPost,
+  type PostRequest,
 } from '@vieira/core';
 import { consumeRateLimit } from '../common/consumeRateLimit';
-import { parseRecord } from '../common/documents';
-import { readUser } from '../connections/connectionDocuments';
+import { fetchUserInTransaction, parseRecord } from '../common/documents';
 import type { FunctionServices } from '../FunctionServices';
 
 /** A repeated request returns the stored post and does not count against the daily limit. */
 export async function createPost(
   services: FunctionServices,
   userId: string,
-  { id, walkId, kmAlong, text }: { id: string; walkId: string; kmAlong: number; text: string },
+  { id, walkId, kmAlong, text }: PostRequest,
 ): Promise<BulletinPost> {
   const { catalog, clock, firestore } = services;
   if (containsAbusiveWord(text)) throw createRefusal('abusiveText', 'text has an abusive word');
@@ -34,7 +34,7 @@ export async function createPost(
     const snapshot = await transaction.get(firestore.collection('bulletinPosts').doc(id));
     const storedPost = bulletinPostSchema.safeParse(snapshot.data()).data;
     if (storedPost?.authorId === userId) return storedPost;
-    const author = await readUser(firestore, transaction, userId);
+    const author = await fetchUserInTransaction(firestore, transaction, userId);
     if (snapshot.exists || !author) {
       throw createRefusal('invalidRequest', `User ${userId} cannot create post ${id}`);
     }

@@ -1,6 +1,6 @@
 import { PRESENCE_LIFETIME_MS } from '@vieira/core';
+import { deleteQueryResults } from '../common/deleteQueryResults';
 import type { FunctionServices } from '../FunctionServices';
-import { deleteQueryResults } from './deleteQueryResults';
 
 export async function deleteExpiredTrailData({
   clock,

@@ -1,5 +1,5 @@
+import { deleteQueryResults } from '../common/deleteQueryResults';
 import type { FunctionServices } from '../FunctionServices';
-import { deleteQueryResults } from './deleteQueryResults';
 
 /** Deletes the user's presence and posts. Idempotent. */
 export async function eraseTrailData(

@@ -1,5 +1,6 @@
 import { FieldPath } from 'firebase-admin/firestore';
-import { queryConnections, readUser } from '../connections/connectionDocuments';
+import { fetchUserInTransaction } from '../common/documents';
+import { queryConnections } from '../connections/connectionDocuments';
 import type { FunctionServices } from '../FunctionServices';
 
 /**
@@ -12,7 +13,7 @@ export function propagateDisplayName(
 ): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     const [user, presence, posts, connections] = await Promise.all([
-      readUser(firestore, transaction, userId),
+      fetchUserInTransaction(firestore, transaction, userId),
       transaction.get(firestore.collection('presence').doc(userId)),
       transaction.get(firestore.collection('bulletinPosts').where('authorId', '==', userId)),
       transaction.get(queryConnections(firestore, userId)),

@@ -8,5 +8,6 @@ export * from './journal';
 export * from './map';
 export * from './photos';
 export * from './routes';
+export * from './tracking';
 export * from './trail';
 export * from './walk';

@@ -8,8 +8,6 @@ export const builder: typeof en.builder = {
   summary_other: '{{distance}} · {{count}} Etappen',
   mapLabel: 'Karte zum Zeichnen deiner Route',
   undo: 'Rückgängig',
-  showRoute: 'Ganze Route zeigen',
-  showPosition: 'Meinen Standort zeigen',
   tool: {
     draw: 'Punkte setzen',
     split: 'Etappen teilen',
@@ -29,7 +27,6 @@ export const builder: typeof en.builder = {
     deselect: 'Auswahl aufheben',
   },
   stage: {
-    title: 'Etappe {{order}}',
     detail: '{{distance}} ab {{start}}',
     end: 'Etappenende',
     edit: 'Etappe ändern',

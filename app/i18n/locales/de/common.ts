@@ -11,7 +11,6 @@ export const common: typeof en.common = {
   tabWithUnread: '{{title}}, {{count}} ungelesen',
   back: 'Zurück',
   close: 'Schließen',
-  dismissSheet: 'Fenster ausblenden',
   cancel: 'Abbrechen',
   save: 'Speichern',
   edit: 'Bearbeiten',
@@ -51,7 +50,7 @@ export const common: typeof en.common = {
     invalid: 'Bitte prüfe dieses Feld.',
   },
   failure: {
-    offline: 'Keine Verbindung. Versuche es erneut, sobald du Empfang hast.',
+    offline: 'Kein Empfang. Versuche es erneut, sobald er wieder da ist.',
     timeout: 'Das hat zu lange gedauert. Prüfe den Empfang und versuche es erneut.',
     unavailable: 'Vieira ist nicht erreichbar. Prüfe den Empfang und versuche es erneut.',
     unauthenticated: 'Bitte melde dich erneut an.',
@@ -60,4 +59,24 @@ export const common: typeof en.common = {
     storage: 'Speichern fehlgeschlagen. Gib Speicherplatz frei und versuche es erneut.',
     unknown: 'Etwas ist schiefgelaufen. Bitte versuche es erneut.',
   },
+  day: {
+    number: 'Tag {{number}}',
+    before: 'Vor dem Start',
+    after: 'Danach',
+  },
+  offset: {
+    near: 'Bei dir',
+    ahead: '{{distance}} vor dir',
+    behind: '{{distance}} hinter dir',
+  },
+  sync: {
+    pending: 'Wartet auf Upload',
+    failed: 'Nicht hochgeladen',
+    waitingForSignal: 'Wartet auf Empfang',
+  },
+  stageCount_one: '{{count}} Etappe',
+  stageCount_other: '{{count}} Etappen',
+  nearVillage: 'Bei {{village}}',
+  stageTitle: 'Etappe {{order}}',
+  chooseRoute: 'Route wählen',
 };

@@ -23,7 +23,7 @@ export const connections: typeof en.connections = {
     again: 'Erneut scannen',
   },
   camera: {
-    askable: {
+    undetermined: {
       title: 'Scanne den Code eines Pilgers',
       message: 'Die Kamera liest nur den Code. Es wird kein Bild gespeichert.',
       action: 'Kamera öffnen',
@@ -81,7 +81,6 @@ export const connections: typeof en.connections = {
     label: 'Nachricht',
     send: 'Senden',
     sending: 'Wird gesendet',
-    waiting: 'Wartet auf Empfang',
     failed: 'Nicht gesendet',
   },
   menu: {

@@ -8,7 +8,7 @@ export const followers: typeof en.followers = {
     enable: 'Mitteilungen einschalten',
   },
   title: 'Begleiter',
-  offline: 'Du bist offline. Für einen neuen Link brauchst du eine Verbindung.',
+  offline: 'Kein Empfang. Für einen neuen Link brauchst du eine Verbindung.',
   empty: {
     title: 'Nimm deine Liebsten mit',
     message: 'Gib jeder Person einen privaten Link zu deiner Wanderung. Ohne App und ohne Konto.',
@@ -41,7 +41,7 @@ export const followers: typeof en.followers = {
   },
   refusal: {
     walkNotFound: 'Diese Wanderung ist noch nicht hochgeladen. Versuche es gleich noch einmal.',
-    inviteRevoked: 'Diese Einladung wurde widerrufen. Erstelle eine neue.',
+    inviteRevoked: 'Dieser Link wurde widerrufen. Erstelle einen neuen.',
     tooManyInvites: 'Diese Wanderung hat schon die Höchstzahl an Links. Widerrufe zuerst einen.',
   },
   link: {
@@ -66,7 +66,7 @@ export const followers: typeof en.followers = {
     title: 'Link für {{label}} widerrufen?',
     message:
       'Die Person sieht deine Wanderung und Fotos nicht mehr und kann dir nicht mehr schreiben. Die Nachrichten behältst du.',
-    offline: 'Du bist offline. Der Link funktioniert, bis dein Handy wieder Empfang hat.',
+    offline: 'Kein Empfang. Der Link funktioniert, bis dein Handy wieder Empfang hat.',
   },
   visibility: {
     shared: 'Begleiter sehen',

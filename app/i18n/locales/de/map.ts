@@ -35,7 +35,6 @@ export const map: typeof en.map = {
     distanceBefore: '{{distance}} vor {{name}}',
   },
   location: {
-    nearVillage: 'Bei {{name}}',
     onRoute: 'am Weg',
     offRoute: '{{distance}} vom Weg',
   },
@@ -75,8 +74,6 @@ export const map: typeof en.map = {
     delete: 'Ort löschen',
   },
   sync: {
-    pending: 'Wartet auf Upload',
-    failed: 'Nicht hochgeladen',
     failure: 'Der Ort ist auf deinem Handy gespeichert, konnte aber nicht hochgeladen werden.',
     review: 'Uploads prüfen',
   },
@@ -91,5 +88,4 @@ export const map: typeof en.map = {
     offline: 'Kein Empfang. Änderungen bleiben auf dem Handy und werden später hochgeladen.',
   },
   locating: 'Standort wird gesucht …',
-  stage: 'Etappe {{order}}',
 };

@@ -6,8 +6,6 @@ export const offlineMaps: typeof en.offlineMaps = {
   downloadMaps: 'Karten herunterladen',
   viewDownloads: 'Downloads ansehen',
   estimatedSize: 'Etwa {{size}}',
-  stageCount_one: '{{count}} Etappe',
-  stageCount_other: '{{count}} Etappen',
   storage: 'Auf diesem Handy · {{percent}} % des Kartenlimits',
   empty: {
     title: 'Nimm die Karte mit',
@@ -51,7 +49,7 @@ export const offlineMaps: typeof en.offlineMaps = {
     progress: '{{percent}} % von ca. {{size}}',
     progressLabel: 'Fortschritt des Downloads',
     failure: 'Der Download wurde unterbrochen. Prüfe Empfang und freien Speicher.',
-    unknownRoute: 'Eigene Route',
+    unknownRoute: 'Deine Route',
   },
   deletion: {
     label: 'Karte löschen: {{name}}',
@@ -61,7 +59,7 @@ export const offlineMaps: typeof en.offlineMaps = {
     confirm: 'Karte löschen',
   },
   cancellation: {
-    label: 'Download abbrechen: {{name}}',
+    label: 'Download stoppen: {{name}}',
     title: 'Download stoppen?',
     message: 'Was bisher geladen wurde, wird von deinem Handy entfernt.',
     confirm: 'Download stoppen',

@@ -39,12 +39,10 @@ export const photos: typeof en.photos = {
     },
   },
   photoLabel: 'Foto, {{date}}',
-  day: 'Tag {{dayNumber}}',
-  beforeWalk: 'Vor der Wanderung',
   upload: {
     uploading: 'Wird hochgeladen',
     waiting: 'Wartet auf Empfang',
-    failed: 'Hochladen fehlgeschlagen',
+    failed: 'Nicht hochgeladen',
   },
   empty: {
     title: 'Halte fest, was du siehst',
@@ -69,7 +67,6 @@ export const photos: typeof en.photos = {
     previous: 'Vorheriges Foto',
     next: 'Nächstes Foto',
     share: 'Teilen',
-    near: 'Bei {{village}}',
     notDownloaded: 'Das große Foto ist noch nicht auf diesem Handy. Es wird bei Empfang geladen.',
     onOtherPhone: 'Dieses Foto erscheint, sobald dein anderes Handy es hochgeladen hat.',
   },

@@ -21,18 +21,13 @@ export const profile: typeof en.profile = {
     account: 'Konto',
   },
   visibility: {
-    title: 'Für andere Pilger sichtbar',
     on: 'Sie sehen Name und grobe Entfernung, nie deinen genauen Standort',
     off: 'Du stehst nicht in der Liste der Leute in der Nähe',
   },
   language: 'Sprache',
   links: {
-    places: 'Meine Orte',
     placesDetail: 'Deine Brunnen, Cafés und Unterstände',
-    downloads: 'Offline-Karten',
-    downloadsDetail: 'Karten für unterwegs ohne Empfang',
     purchasesDetail: 'Freischalten oder wiederherstellen',
-    blocked: 'Blockierte Personen',
   },
   signOut: {
     action: 'Abmelden',

@@ -4,8 +4,6 @@ export const purchases: typeof en.purchases = {
   title: 'Käufe',
   subtitle: 'Einmal zahlen, immer wandern',
   unlockTitle: 'Route freischalten',
-  stageCount_one: '{{count}} Etappe',
-  stageCount_other: '{{count}} Etappen',
   benefits: {
     stages: 'Jede Etappe mit Profil und Wetter',
     hostels: 'Pilgerherbergen am Weg',

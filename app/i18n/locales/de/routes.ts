@@ -5,8 +5,6 @@ export const routes: typeof en.routes = {
   createRoute: 'Weg erstellen',
   ownRoutes: 'Deine Wege',
   catalogRoutes: 'Jakobswege',
-  stageCount_one: '{{count}} Etappe',
-  stageCount_other: '{{count}} Etappen',
   kmMark: 'km {{km}}',
   distance: 'Strecke',
   sections: {

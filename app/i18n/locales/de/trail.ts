@@ -21,7 +21,7 @@ export const trail: typeof en.trail = {
     preview: 'Du bleibst verborgen, bis du zustimmst. Mehr als das sehen sie nicht:',
     position: {
       title: 'Nie dein genauer Standort',
-      message: 'Nur der nächste Ort und deine Stelle am Weg, auf einen halben Kilometer gerundet.',
+      message: 'Nur der nächste Ort und deine Stelle am Weg, auf 500 m gerundet.',
     },
     audience: {
       title: 'Nur Pilger auf deiner Route',
@@ -60,8 +60,6 @@ export const trail: typeof en.trail = {
       message:
         'Pilger und Pinnwand gibt es bis {{distance}} neben der Route. Bis dahin sieht dich niemand.',
     },
-    chooseRoute: 'Route wählen',
-    openWalk: 'Wanderung öffnen',
   },
   status: {
     offlineTitle: 'Kein Empfang',
@@ -97,12 +95,6 @@ export const trail: typeof en.trail = {
     summary:
       'Pilger auf der Route: {{ahead}} vor dir, {{behind}} hinter dir, {{village}} im nächsten Ort',
   },
-  offset: {
-    near: 'Bei dir',
-    ahead: '{{distance}} vor dir',
-    behind: '{{distance}} hinter dir',
-  },
-  nearVillage: 'Bei {{village}}',
   board: {
     title: 'In deiner Nähe',
     range: 'Bis {{distance}}',
@@ -119,7 +111,6 @@ export const trail: typeof en.trail = {
     own: 'Dein Beitrag',
     options: 'Optionen für den Beitrag von {{name}}',
     sending: 'Wird veröffentlicht',
-    waiting: 'Wartet auf Empfang',
     failed: 'Nicht veröffentlicht',
     delete: 'Beitrag löschen',
     deleteTitle: 'Diesen Beitrag löschen?',

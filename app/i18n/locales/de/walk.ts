@@ -93,7 +93,6 @@ export const walk: typeof en.walk = {
     pace: 'min / km',
     ascent: 'Aufstieg',
   },
-  day: 'Tag {{number}}',
   distanceTo: '{{distance}} bis {{place}}',
   distanceFrom: '{{distance}} von {{place}}',
   active: {
@@ -132,8 +131,7 @@ export const walk: typeof en.walk = {
     otherPhoneTitle: 'Auf einem anderen Handy läuft eine Etappe',
     otherPhone:
       'Beende sie dort, um ihre {{distance}} zu behalten. Hier kannst du jederzeit eine neue starten.',
-    offline:
-      'Keine Verbindung. Deine Wanderung wird auf dem Handy gespeichert und später hochgeladen.',
+    offline: 'Kein Empfang. Deine Wanderung wird auf dem Handy gespeichert und später hochgeladen.',
     overdueTitle: 'Deine Etappe vom {{date}} ist noch offen',
     overdue: 'Beende sie vor dem Aufbruch, damit heute eine eigene Etappe wird.',
   },
@@ -141,8 +139,6 @@ export const walk: typeof en.walk = {
     next: 'Nächste Herberge',
     title: 'Herbergen in der Nähe',
     subtitle: 'Ohne die, die heute als geschlossen gelten.',
-    ahead: 'in {{distance}}',
-    behind: '{{distance}} zurück',
     here: 'Hier',
   },
   emergency: {
@@ -190,8 +186,6 @@ export const walk: typeof en.walk = {
     map: 'Karte des aufgezeichneten Tracks',
     noTrack: 'Auf dieser Etappe wurde kein Track aufgezeichnet.',
     write: 'Schreiben',
-    pending: 'Wartet auf Upload',
-    failed: 'Upload fehlgeschlagen',
   },
   progress: {
     label: 'Fortschritt der ganzen Wanderung',

@@ -7,7 +7,7 @@ export const auth = {
     intro: 'Sign in to track your walk, keep a journal and bring your family along.',
     link: 'Back to sign-in',
   },
-  offline: 'No signal. Signing in needs a connection.',
+  offline: 'No signal. You can sign in when it returns.',
   signUp: {
     title: 'Join Vieira',
     intro: 'Your walks are private. Nobody sees where you are unless you choose so.',

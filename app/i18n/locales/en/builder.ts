@@ -6,8 +6,6 @@ export const builder = {
   summary_other: '{{distance}} · {{count}} stages',
   mapLabel: 'Map for drawing your route',
   undo: 'Undo',
-  showRoute: 'Show the whole route',
-  showPosition: 'Show my position',
   tool: {
     draw: 'Add points',
     split: 'Split stages',
@@ -27,7 +25,6 @@ export const builder = {
     deselect: 'Deselect point',
   },
   stage: {
-    title: 'Stage {{order}}',
     detail: '{{distance}} from {{start}}',
     end: 'End stage',
     edit: 'Edit stage',

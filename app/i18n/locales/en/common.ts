@@ -9,7 +9,6 @@ export const common = {
   tabWithUnread: '{{title}}, {{count}} unread',
   back: 'Back',
   close: 'Close',
-  dismissSheet: 'Dismiss panel',
   cancel: 'Cancel',
   save: 'Save',
   edit: 'Edit',
@@ -49,7 +48,7 @@ export const common = {
     invalid: 'Please check this field.',
   },
   failure: {
-    offline: 'No connection. Try again when you have signal.',
+    offline: 'No signal. Try again when it returns.',
     timeout: 'That took too long. Check your signal and try again.',
     unavailable: 'Vieira cannot be reached. Check your signal and try again.',
     unauthenticated: 'Please sign in again.',
@@ -58,4 +57,24 @@ export const common = {
     storage: 'Could not save. Free some space on your phone and try again.',
     unknown: 'Something went wrong. Please try again.',
   },
+  day: {
+    number: 'Day {{number}}',
+    before: 'Before the walk',
+    after: 'After the walk',
+  },
+  offset: {
+    near: 'Near you',
+    ahead: '{{distance}} ahead',
+    behind: '{{distance}} behind',
+  },
+  sync: {
+    pending: 'Waiting to upload',
+    failed: 'Not uploaded',
+    waitingForSignal: 'Waiting for signal',
+  },
+  stageCount_one: '{{count}} stage',
+  stageCount_other: '{{count}} stages',
+  nearVillage: 'Near {{village}}',
+  stageTitle: 'Stage {{order}}',
+  chooseRoute: 'Choose a route',
 };

@@ -21,7 +21,7 @@ export const connections = {
     again: 'Scan again',
   },
   camera: {
-    askable: {
+    undetermined: {
       title: 'Scan a pilgrim’s code',
       message: 'The camera only reads the code. No picture is saved.',
       action: 'Open camera',
@@ -78,7 +78,6 @@ export const connections = {
     label: 'Message',
     send: 'Send',
     sending: 'Sending',
-    waiting: 'Waiting for signal',
     failed: 'Not sent',
   },
   menu: {

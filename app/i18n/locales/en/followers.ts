@@ -6,7 +6,7 @@ export const followers = {
     enable: 'Turn on notifications',
   },
   title: 'Followers',
-  offline: 'You are offline. Creating a link needs a connection.',
+  offline: 'No signal. You can create a link when it returns.',
   empty: {
     title: 'Bring your people along',
     message: 'Give each person a private link to your walk. They need no app and no account.',
@@ -38,7 +38,7 @@ export const followers = {
   },
   refusal: {
     walkNotFound: 'This walk has not been uploaded yet. Try again in a moment.',
-    inviteRevoked: 'This invite was revoked. Create a new one.',
+    inviteRevoked: 'This link was revoked. Create a new one.',
     tooManyInvites: 'This walk has as many links as it can hold. Revoke one first.',
   },
   link: {
@@ -61,7 +61,7 @@ export const followers = {
     title: 'Revoke the link for {{label}}?',
     message:
       'They will no longer see your walk or your photos, or write to you. You keep their messages.',
-    offline: 'You are offline. The link keeps working until your phone has signal again.',
+    offline: 'No signal. The link keeps working until your phone has signal again.',
   },
   visibility: {
     shared: 'Followers see',

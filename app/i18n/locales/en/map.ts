@@ -32,7 +32,6 @@ export const map = {
     distanceBefore: '{{distance}} before {{name}}',
   },
   location: {
-    nearVillage: 'Near {{name}}',
     onRoute: 'on the route',
     offRoute: '{{distance}} from the route',
   },
@@ -71,8 +70,6 @@ export const map = {
     delete: 'Delete place',
   },
   sync: {
-    pending: 'Waiting to upload',
-    failed: 'Not uploaded',
     failure: 'This place is saved on your phone, but could not be uploaded.',
     review: 'Review uploads',
   },
@@ -86,5 +83,4 @@ export const map = {
     offline: 'No signal. Changes are saved on your phone and upload later.',
   },
   locating: 'Finding your position…',
-  stage: 'Stage {{order}}',
 };

@@ -4,8 +4,6 @@ export const offlineMaps = {
   downloadMaps: 'Download maps',
   viewDownloads: 'View downloads',
   estimatedSize: 'About {{size}}',
-  stageCount_one: '{{count}} stage',
-  stageCount_other: '{{count}} stages',
   storage: 'On this phone · {{percent}}% of the map limit',
   empty: {
     title: 'Take the map with you',
@@ -49,7 +47,7 @@ export const offlineMaps = {
     progress: '{{percent}}% of about {{size}}',
     progressLabel: 'Download progress',
     failure: 'The download stopped. Check your signal and the free space on your phone.',
-    unknownRoute: 'Custom route',
+    unknownRoute: 'Your route',
   },
   deletion: {
     label: 'Delete map: {{name}}',
@@ -59,7 +57,7 @@ export const offlineMaps = {
     confirm: 'Delete map',
   },
   cancellation: {
-    label: 'Cancel download: {{name}}',
+    label: 'Stop download: {{name}}',
     title: 'Stop this download?',
     message: 'What it has downloaded so far will be removed from your phone.',
     confirm: 'Stop download',

@@ -37,12 +37,10 @@ export const photos = {
     },
   },
   photoLabel: 'Photo, {{date}}',
-  day: 'Day {{dayNumber}}',
-  beforeWalk: 'Before the walk',
   upload: {
     uploading: 'Uploading',
     waiting: 'Waiting for signal',
-    failed: 'Upload failed',
+    failed: 'Not uploaded',
   },
   empty: {
     title: 'Keep what you saw',
@@ -65,7 +63,6 @@ export const photos = {
     previous: 'Previous photo',
     next: 'Next photo',
     share: 'Share',
-    near: 'Near {{village}}',
     notDownloaded: 'The full photo is not on this phone yet. It loads when you have signal.',
     onOtherPhone: 'This photo appears once your other phone has uploaded it.',
   },

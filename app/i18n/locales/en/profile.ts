@@ -19,25 +19,20 @@ export const profile = {
     account: 'Account',
   },
   visibility: {
-    title: 'Visible to other pilgrims',
     on: 'They see your name and rough distance, never your exact position',
     off: 'You are not in the list of people nearby',
   },
   language: 'Language',
   links: {
-    places: 'My places',
     placesDetail: 'Fountains, cafés and shelters you added',
-    downloads: 'Offline downloads',
-    downloadsDetail: 'Maps that work without signal',
     purchasesDetail: 'Unlock routes or restore',
-    blocked: 'Blocked people',
   },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
     message:
       'Your journal will be here when you sign in again. No other account on this phone can see it.',
-    openStage: 'A stage is under way. Tracking stops and your walk is paused.',
+    openStage: 'A stage is under way. Recording stops and your walk is paused.',
     unsynced_one:
       '{{count}} item is only on this phone. It uploads when you sign in here again, and is lost if you remove the app.',
     unsynced_other:
@@ -73,7 +68,7 @@ export const profile = {
       '{{count}} saved items could not be read. They are kept on this phone, but cannot be shown or uploaded.',
     unreadableSummary: 'Some saved items could not be read',
     category: {
-      routes: 'Your own routes',
+      routes: 'Your routes',
       walks: 'Walks',
       stageLogs: 'Walked stages',
       photos: 'Photos',

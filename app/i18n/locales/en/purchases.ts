@@ -2,12 +2,10 @@ export const purchases = {
   title: 'Purchases',
   subtitle: 'Pay once, walk for ever',
   unlockTitle: 'Unlock this route',
-  stageCount_one: '{{count}} stage',
-  stageCount_other: '{{count}} stages',
   benefits: {
     stages: 'Every stage with its profile and forecast',
     hostels: 'Pilgrim hostels along the way',
-    offline: 'Offline maps and tracking',
+    offline: 'Offline maps and recording',
   },
   offer: {
     route: 'This route',

@@ -3,8 +3,6 @@ export const routes = {
   createRoute: 'Create a route',
   ownRoutes: 'Your routes',
   catalogRoutes: 'Pilgrim ways',
-  stageCount_one: '{{count}} stage',
-  stageCount_other: '{{count}} stages',
   kmMark: 'km {{km}}',
   distance: 'Distance',
   sections: {

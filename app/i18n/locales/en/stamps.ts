@@ -8,11 +8,11 @@ export const stamps = {
   firstStamp: 'Your first stamp',
   nextStamp: 'Your next stamp',
   disclaimer:
-    'This copy is a keepsake. The Pilgrim’s Office checks the stamps in your official credential.',
+    'This copy is a keepsake. The Pilgrim’s Office checks the stamps in your paper passport.',
   compostela: {
     progress: '{{stampCount}} of {{requiredCount}} stamps today',
     complete: '{{stampCount}} stamps today: all set',
-    rule: 'On the last 100 km, the Compostela requires two a day in your official credential.',
+    rule: 'On the last 100 km, the Compostela requires two a day in your paper passport.',
   },
   editor: {
     newTitle: 'New stamp',

@@ -19,7 +19,7 @@ export const trail = {
     preview: 'You are hidden until you say so. This is all they would see:',
     position: {
       title: 'Never your exact position',
-      message: 'Only the nearest village and your place on the route, to half a kilometre.',
+      message: 'Only the nearest village and your place on the route, rounded to 500 m.',
     },
     audience: {
       title: 'Only pilgrims on your route',
@@ -33,7 +33,7 @@ export const trail = {
   },
   visibility: {
     show: 'Show me on the Trail',
-    detail: 'Your name and position, to half a kilometre',
+    detail: 'Your name and position, rounded to 500 m',
     hidden: 'Other pilgrims cannot see you.',
     stale: 'Your position was last updated {{age}}. Others will see you again when you walk on.',
   },
@@ -56,8 +56,6 @@ export const trail = {
       message:
         'Come within {{distance}} of the route to see pilgrims and use the board. Until then nobody can see you.',
     },
-    chooseRoute: 'Choose a route',
-    openWalk: 'Open my walk',
   },
   status: {
     offlineTitle: 'No signal here',
@@ -94,12 +92,6 @@ export const trail = {
     summary:
       'Pilgrims along the route: {{ahead}} ahead, {{behind}} behind, {{village}} in the next village',
   },
-  offset: {
-    near: 'Near you',
-    ahead: '{{distance}} ahead',
-    behind: '{{distance}} behind',
-  },
-  nearVillage: 'Near {{village}}',
   board: {
     title: 'Around you',
     range: 'Within {{distance}}',
@@ -115,7 +107,6 @@ export const trail = {
     own: 'Your post',
     options: 'Options for the post by {{name}}',
     sending: 'Posting',
-    waiting: 'Waiting for signal',
     failed: 'Not posted',
     delete: 'Delete post',
     deleteTitle: 'Delete this post?',

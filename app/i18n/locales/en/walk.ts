@@ -86,9 +86,8 @@ export const walk = {
     distance: 'Distance',
     time: 'Time',
     pace: 'min / km',
-    ascent: 'Ascent',
+    ascent: 'Climbed',
   },
-  day: 'Day {{number}}',
   distanceTo: '{{distance}} to {{place}}',
   distanceFrom: '{{distance}} from {{place}}',
   active: {
@@ -103,7 +102,7 @@ export const walk = {
     food: 'Food {{distance}}',
     following_one: '{{count}} following',
     following_other: '{{count}} following',
-    invite: 'Invite family',
+    invite: 'Invite followers',
     addPhoto: 'Add photo',
     stamp: 'Stamp',
     post: 'Post',
@@ -125,7 +124,7 @@ export const walk = {
     otherPhoneTitle: 'A stage is open on another phone',
     otherPhone:
       'End it there to keep its {{distance}}. You can start a new stage here at any time.',
-    offline: 'No connection. Your walk is saved on this phone and uploads later.',
+    offline: 'No signal. Your walk is saved on this phone and uploads later.',
     overdueTitle: 'Your stage of {{date}} is still open',
     overdue: 'End it before you set off, so that today gets its own stage.',
   },
@@ -133,8 +132,6 @@ export const walk = {
     next: 'Next hostel',
     title: 'Hostels near you',
     subtitle: 'Those listed as closed today are left out.',
-    ahead: '{{distance}} ahead',
-    behind: '{{distance}} back',
     here: 'Here',
   },
   emergency: {
@@ -181,8 +178,6 @@ export const walk = {
     map: 'Map of the recorded track',
     noTrack: 'No track was recorded on this stage.',
     write: 'Write',
-    pending: 'Waiting to upload',
-    failed: 'Upload failed',
   },
   progress: {
     label: 'Progress of the whole walk',

@@ -8,8 +8,6 @@ export const builder: typeof en.builder = {
   summary_other: '{{distance}} · {{count}} etapas',
   mapLabel: 'Mapa para dibujar tu ruta',
   undo: 'Deshacer',
-  showRoute: 'Ver toda la ruta',
-  showPosition: 'Ver mi posición',
   tool: {
     draw: 'Añadir puntos',
     split: 'Dividir etapas',
@@ -29,7 +27,6 @@ export const builder: typeof en.builder = {
     deselect: 'Deseleccionar el punto',
   },
   stage: {
-    title: 'Etapa {{order}}',
     detail: '{{distance}} desde {{start}}',
     end: 'Fin de etapa',
     edit: 'Editar la etapa',

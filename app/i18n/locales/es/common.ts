@@ -11,7 +11,6 @@ export const common: typeof en.common = {
   tabWithUnread: '{{title}}, {{count}} sin leer',
   back: 'Atrás',
   close: 'Cerrar',
-  dismissSheet: 'Ocultar panel',
   cancel: 'Cancelar',
   save: 'Guardar',
   edit: 'Editar',
@@ -51,7 +50,7 @@ export const common: typeof en.common = {
     invalid: 'Revisa este campo.',
   },
   failure: {
-    offline: 'Sin conexión. Inténtalo cuando tengas cobertura.',
+    offline: 'Sin cobertura. Inténtalo cuando vuelva.',
     timeout: 'Ha tardado demasiado. Revisa la cobertura e inténtalo de nuevo.',
     unavailable: 'No se puede conectar con Vieira. Revisa la cobertura e inténtalo de nuevo.',
     unauthenticated: 'Vuelve a iniciar sesión.',
@@ -60,4 +59,24 @@ export const common: typeof en.common = {
     storage: 'No se ha podido guardar. Libera espacio en el teléfono e inténtalo de nuevo.',
     unknown: 'Algo ha salido mal. Inténtalo de nuevo.',
   },
+  day: {
+    number: 'Día {{number}}',
+    before: 'Antes de salir',
+    after: 'Tras el camino',
+  },
+  offset: {
+    near: 'Cerca de ti',
+    ahead: '{{distance}} por delante',
+    behind: '{{distance}} por detrás',
+  },
+  sync: {
+    pending: 'Pendiente de subir',
+    failed: 'No se ha subido',
+    waitingForSignal: 'Esperando cobertura',
+  },
+  stageCount_one: '{{count}} etapa',
+  stageCount_other: '{{count}} etapas',
+  nearVillage: 'Cerca de {{village}}',
+  stageTitle: 'Etapa {{order}}',
+  chooseRoute: 'Elegir una ruta',
 };

@@ -23,7 +23,7 @@ export const connections: typeof en.connections = {
     again: 'Escanear de nuevo',
   },
   camera: {
-    askable: {
+    undetermined: {
       title: 'Escanea el código de un peregrino',
       message: 'La cámara solo lee el código. No se guarda ninguna imagen.',
       action: 'Abrir la cámara',
@@ -81,7 +81,6 @@ export const connections: typeof en.connections = {
     label: 'Mensaje',
     send: 'Enviar',
     sending: 'Enviando',
-    waiting: 'Esperando cobertura',
     failed: 'No enviado',
   },
   menu: {

@@ -8,7 +8,7 @@ export const followers: typeof en.followers = {
     enable: 'Activar notificaciones',
   },
   title: 'Seguidores',
-  offline: 'No tienes conexión. La necesitas para crear un enlace.',
+  offline: 'Sin cobertura. La necesitas para crear un enlace.',
   empty: {
     title: 'Lleva a los tuyos contigo',
     message: 'Da a cada persona un enlace privado a tu camino. No necesitan app ni cuenta.',
@@ -41,7 +41,7 @@ export const followers: typeof en.followers = {
   },
   refusal: {
     walkNotFound: 'Este camino aún no se ha subido. Inténtalo de nuevo en un momento.',
-    inviteRevoked: 'Esta invitación se ha revocado. Crea una nueva.',
+    inviteRevoked: 'Este enlace se ha revocado. Crea uno nuevo.',
     tooManyInvites: 'Este camino ya tiene el máximo de enlaces. Revoca uno primero.',
   },
   link: {
@@ -64,8 +64,7 @@ export const followers: typeof en.followers = {
     subtitle: 'Esta persona dejará de seguirte',
     title: '¿Revocar el enlace de {{label}}?',
     message: 'Ya no verá tu camino ni tus fotos, ni podrá escribirte. Conservas sus mensajes.',
-    offline:
-      'No tienes conexión. El enlace seguirá funcionando hasta que vuelvas a tener cobertura.',
+    offline: 'Sin cobertura. El enlace seguirá funcionando hasta que vuelvas a tener cobertura.',
   },
   visibility: {
     shared: 'Tus seguidores ven',

@@ -35,7 +35,6 @@ export const map: typeof en.map = {
     distanceBefore: '{{distance}} antes de {{name}}',
   },
   location: {
-    nearVillage: 'Cerca de {{name}}',
     onRoute: 'en la ruta',
     offRoute: 'a {{distance}} de la ruta',
   },
@@ -74,8 +73,6 @@ export const map: typeof en.map = {
     delete: 'Eliminar lugar',
   },
   sync: {
-    pending: 'Pendiente de subir',
-    failed: 'No se ha subido',
     failure: 'Este lugar está guardado en tu móvil, pero no se ha podido subir.',
     review: 'Revisar subidas',
   },
@@ -90,5 +87,4 @@ export const map: typeof en.map = {
     offline: 'Sin cobertura. Los cambios se guardan en tu móvil y se subirán después.',
   },
   locating: 'Buscando tu posición…',
-  stage: 'Etapa {{order}}',
 };

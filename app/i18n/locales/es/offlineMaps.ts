@@ -6,8 +6,6 @@ export const offlineMaps: typeof en.offlineMaps = {
   downloadMaps: 'Descargar mapas',
   viewDownloads: 'Ver descargas',
   estimatedSize: 'Unos {{size}}',
-  stageCount_one: '{{count}} etapa',
-  stageCount_other: '{{count}} etapas',
   storage: 'En este móvil · {{percent}} % del límite de mapas',
   empty: {
     title: 'Llévate el mapa',
@@ -51,7 +49,7 @@ export const offlineMaps: typeof en.offlineMaps = {
     progress: '{{percent}} % de unos {{size}}',
     progressLabel: 'Progreso de la descarga',
     failure: 'La descarga se ha detenido. Comprueba la cobertura y el espacio libre del móvil.',
-    unknownRoute: 'Ruta propia',
+    unknownRoute: 'Tu ruta',
   },
   deletion: {
     label: 'Eliminar mapa: {{name}}',
@@ -61,7 +59,7 @@ export const offlineMaps: typeof en.offlineMaps = {
     confirm: 'Eliminar mapa',
   },
   cancellation: {
-    label: 'Cancelar descarga: {{name}}',
+    label: 'Detener descarga: {{name}}',
     title: '¿Detener esta descarga?',
     message: 'Lo descargado hasta ahora se borrará de tu móvil.',
     confirm: 'Detener descarga',

@@ -39,12 +39,10 @@ export const photos: typeof en.photos = {
     },
   },
   photoLabel: 'Foto, {{date}}',
-  day: 'Día {{dayNumber}}',
-  beforeWalk: 'Antes del camino',
   upload: {
     uploading: 'Subiendo',
     waiting: 'Esperando cobertura',
-    failed: 'No se pudo subir',
+    failed: 'No se ha subido',
   },
   empty: {
     title: 'Guarda lo que has visto',
@@ -69,7 +67,6 @@ export const photos: typeof en.photos = {
     previous: 'Foto anterior',
     next: 'Foto siguiente',
     share: 'Compartir',
-    near: 'Cerca de {{village}}',
     notDownloaded:
       'La foto completa aún no está en este teléfono. Se cargará cuando haya cobertura.',
     onOtherPhone: 'Esta foto aparecerá cuando tu otro teléfono la haya subido.',

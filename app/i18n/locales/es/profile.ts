@@ -21,18 +21,13 @@ export const profile: typeof en.profile = {
     account: 'Cuenta',
   },
   visibility: {
-    title: 'Visible para otros peregrinos',
     on: 'Ven tu nombre y la distancia aproximada, nunca tu posición exacta',
     off: 'No apareces en la lista de gente cercana',
   },
   language: 'Idioma',
   links: {
-    places: 'Mis lugares',
     placesDetail: 'Fuentes, bares y refugios que añadiste',
-    downloads: 'Descargas sin conexión',
-    downloadsDetail: 'Mapas que funcionan sin cobertura',
     purchasesDetail: 'Desbloquea rutas o restaura',
-    blocked: 'Personas bloqueadas',
   },
   signOut: {
     action: 'Cerrar sesión',

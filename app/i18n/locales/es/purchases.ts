@@ -4,8 +4,6 @@ export const purchases: typeof en.purchases = {
   title: 'Compras',
   subtitle: 'Paga una vez, camina siempre',
   unlockTitle: 'Desbloquea esta ruta',
-  stageCount_one: '{{count}} etapa',
-  stageCount_other: '{{count}} etapas',
   benefits: {
     stages: 'Cada etapa con su perfil y el tiempo',
     hostels: 'Albergues de peregrinos en el camino',

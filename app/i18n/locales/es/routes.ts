@@ -5,8 +5,6 @@ export const routes: typeof en.routes = {
   createRoute: 'Crear una ruta',
   ownRoutes: 'Tus rutas',
   catalogRoutes: 'Caminos de Santiago',
-  stageCount_one: '{{count}} etapa',
-  stageCount_other: '{{count}} etapas',
   kmMark: 'km {{km}}',
   distance: 'Distancia',
   sections: {

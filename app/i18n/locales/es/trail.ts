@@ -21,7 +21,7 @@ export const trail: typeof en.trail = {
     preview: 'Nadie te ve hasta que tú lo decidas. Esto es todo lo que verían:',
     position: {
       title: 'Nunca tu posición exacta',
-      message: 'Solo el pueblo más cercano y tu punto de la ruta, redondeado a medio kilómetro.',
+      message: 'Solo el pueblo más cercano y tu punto de la ruta, redondeado a 500 m.',
     },
     audience: {
       title: 'Solo peregrinos de tu ruta',
@@ -35,7 +35,7 @@ export const trail: typeof en.trail = {
   },
   visibility: {
     show: 'Mostrarme a otros peregrinos',
-    detail: 'Tu nombre y tu posición, redondeada a medio kilómetro',
+    detail: 'Tu nombre y tu posición, redondeada a 500 m',
     hidden: 'Los demás peregrinos no te ven.',
     stale: 'Tu posición se actualizó {{age}}. Volverán a verte cuando sigas caminando.',
   },
@@ -59,8 +59,6 @@ export const trail: typeof en.trail = {
       message:
         'Acércate a menos de {{distance}} de la ruta para ver peregrinos y usar el tablón. Hasta entonces nadie te ve.',
     },
-    chooseRoute: 'Elegir una ruta',
-    openWalk: 'Abrir mi camino',
   },
   status: {
     offlineTitle: 'Aquí no hay cobertura',
@@ -96,12 +94,6 @@ export const trail: typeof en.trail = {
     summary:
       'Peregrinos en la ruta: {{ahead}} por delante, {{behind}} por detrás, {{village}} en el próximo pueblo',
   },
-  offset: {
-    near: 'Cerca de ti',
-    ahead: '{{distance}} por delante',
-    behind: '{{distance}} por detrás',
-  },
-  nearVillage: 'Cerca de {{village}}',
   board: {
     title: 'A tu alrededor',
     range: 'Hasta {{distance}}',
@@ -118,7 +110,6 @@ export const trail: typeof en.trail = {
     own: 'Tu aviso',
     options: 'Opciones del aviso de {{name}}',
     sending: 'Publicando',
-    waiting: 'Esperando cobertura',
     failed: 'No se ha publicado',
     delete: 'Eliminar aviso',
     deleteTitle: '¿Eliminar este aviso?',

@@ -91,7 +91,6 @@ export const walk: typeof en.walk = {
     pace: 'min / km',
     ascent: 'Subida',
   },
-  day: 'Día {{number}}',
   distanceTo: '{{distance}} hasta {{place}}',
   distanceFrom: 'A {{distance}} de {{place}}',
   active: {
@@ -129,7 +128,7 @@ export const walk: typeof en.walk = {
     otherPhoneTitle: 'Hay una etapa abierta en otro móvil',
     otherPhone:
       'Termínala allí para conservar sus {{distance}}. Aquí puedes empezar otra cuando quieras.',
-    offline: 'Sin conexión. Tu camino se guarda en este móvil y se subirá después.',
+    offline: 'Sin cobertura. Tu camino se guarda en este móvil y se subirá después.',
     overdueTitle: 'Tu etapa del {{date}} sigue abierta',
     overdue: 'Termínala antes de salir, para que hoy tenga su propia etapa.',
   },
@@ -137,8 +136,6 @@ export const walk: typeof en.walk = {
     next: 'Próximo albergue',
     title: 'Albergues cercanos',
     subtitle: 'No aparecen los que hoy figuran como cerrados.',
-    ahead: 'a {{distance}}',
-    behind: '{{distance}} atrás',
     here: 'Aquí',
   },
   emergency: {
@@ -186,8 +183,6 @@ export const walk: typeof en.walk = {
     map: 'Mapa del recorrido grabado',
     noTrack: 'En esta etapa no se grabó ningún recorrido.',
     write: 'Escribir',
-    pending: 'Pendiente de subir',
-    failed: 'No se pudo subir',
   },
   progress: {
     label: 'Avance de todo el camino',

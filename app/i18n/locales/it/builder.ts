@@ -8,8 +8,6 @@ export const builder: typeof en.builder = {
   summary_other: '{{distance}} · {{count}} tappe',
   mapLabel: 'Mappa per disegnare il percorso',
   undo: 'Annulla l’ultima modifica',
-  showRoute: 'Mostra tutto il percorso',
-  showPosition: 'Mostra la mia posizione',
   tool: {
     draw: 'Aggiungi punti',
     split: 'Dividi tappe',
@@ -29,7 +27,6 @@ export const builder: typeof en.builder = {
     deselect: 'Deseleziona il punto',
   },
   stage: {
-    title: 'Tappa {{order}}',
     detail: '{{distance}} da {{start}}',
     end: 'Fine tappa',
     edit: 'Modifica la tappa',

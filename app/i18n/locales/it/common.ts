@@ -11,7 +11,6 @@ export const common: typeof en.common = {
   tabWithUnread: '{{title}}, {{count}} da leggere',
   back: 'Indietro',
   close: 'Chiudi',
-  dismissSheet: 'Nascondi pannello',
   cancel: 'Annulla',
   save: 'Salva',
   edit: 'Modifica',
@@ -51,7 +50,7 @@ export const common: typeof en.common = {
     invalid: 'Controlla questo campo.',
   },
   failure: {
-    offline: 'Nessuna connessione. Riprova quando c’è campo.',
+    offline: 'Nessun segnale. Riprova quando torna.',
     timeout: 'Ci è voluto troppo. Controlla il segnale e riprova.',
     unavailable: 'Vieira non è raggiungibile. Controlla il segnale e riprova.',
     unauthenticated: 'Accedi di nuovo.',
@@ -60,4 +59,24 @@ export const common: typeof en.common = {
     storage: 'Impossibile salvare. Libera spazio sul telefono e riprova.',
     unknown: 'Qualcosa è andato storto. Riprova.',
   },
+  day: {
+    number: 'Giorno {{number}}',
+    before: 'Prima di partire',
+    after: 'Dopo il cammino',
+  },
+  offset: {
+    near: 'Vicino a te',
+    ahead: '{{distance}} più avanti',
+    behind: '{{distance}} più indietro',
+  },
+  sync: {
+    pending: 'In attesa di caricamento',
+    failed: 'Non caricato',
+    waitingForSignal: 'In attesa di segnale',
+  },
+  stageCount_one: '{{count}} tappa',
+  stageCount_other: '{{count}} tappe',
+  nearVillage: 'Vicino a {{village}}',
+  stageTitle: 'Tappa {{order}}',
+  chooseRoute: 'Scegli un percorso',
 };

@@ -23,7 +23,7 @@ export const connections: typeof en.connections = {
     again: 'Scansiona di nuovo',
   },
   camera: {
-    askable: {
+    undetermined: {
       title: 'Scansiona il codice di un pellegrino',
       message: 'La fotocamera legge solo il codice. Nessuna immagine viene salvata.',
       action: 'Apri la fotocamera',
@@ -82,7 +82,6 @@ export const connections: typeof en.connections = {
     label: 'Messaggio',
     send: 'Invia',
     sending: 'Invio in corso',
-    waiting: 'In attesa di segnale',
     failed: 'Non inviato',
   },
   menu: {

@@ -8,7 +8,7 @@ export const followers: typeof en.followers = {
     enable: 'Attiva le notifiche',
   },
   title: 'Chi ti segue',
-  offline: 'Sei offline. Per creare un link serve una connessione.',
+  offline: 'Nessun segnale. Per creare un link serve una connessione.',
   empty: {
     title: 'Porta con te i tuoi cari',
     message: 'Dai a ogni persona un link privato al tuo cammino. Non servono app né account.',
@@ -41,7 +41,7 @@ export const followers: typeof en.followers = {
   },
   refusal: {
     walkNotFound: 'Questo cammino non è ancora stato caricato. Riprova tra poco.',
-    inviteRevoked: 'Questo invito è stato revocato. Creane uno nuovo.',
+    inviteRevoked: 'Questo link è stato revocato. Creane uno nuovo.',
     tooManyInvites: 'Questo cammino ha già il numero massimo di link. Revocane prima uno.',
   },
   link: {
@@ -65,7 +65,7 @@ export const followers: typeof en.followers = {
     title: 'Revocare il link per {{label}}?',
     message:
       'Non vedrà più il tuo cammino né le tue foto e non potrà scriverti. I messaggi restano a te.',
-    offline: 'Sei offline. Il link funzionerà finché il telefono non avrà di nuovo campo.',
+    offline: 'Nessun segnale. Il link funzionerà finché il telefono non avrà di nuovo campo.',
   },
   visibility: {
     shared: 'Chi ti segue vede',

@@ -35,7 +35,6 @@ export const map: typeof en.map = {
     distanceBefore: '{{distance}} prima di {{name}}',
   },
   location: {
-    nearVillage: 'Vicino a {{name}}',
     onRoute: 'sul percorso',
     offRoute: 'a {{distance}} dal percorso',
   },
@@ -74,8 +73,6 @@ export const map: typeof en.map = {
     delete: 'Elimina il luogo',
   },
   sync: {
-    pending: 'In attesa di caricamento',
-    failed: 'Non caricato',
     failure: 'Il luogo è salvato sul telefono, ma non è stato possibile caricarlo.',
     review: 'Controlla i caricamenti',
   },
@@ -90,5 +87,4 @@ export const map: typeof en.map = {
     offline: 'Non c’è campo. Le modifiche restano sul telefono e verranno caricate dopo.',
   },
   locating: 'Cerco la tua posizione…',
-  stage: 'Tappa {{order}}',
 };

@@ -6,8 +6,6 @@ export const offlineMaps: typeof en.offlineMaps = {
   downloadMaps: 'Scarica le mappe',
   viewDownloads: 'Vedi i download',
   estimatedSize: 'Circa {{size}}',
-  stageCount_one: '{{count}} tappa',
-  stageCount_other: '{{count}} tappe',
   storage: 'Su questo telefono · {{percent}}% del limite di mappe',
   empty: {
     title: 'Porta la mappa con te',
@@ -50,7 +48,7 @@ export const offlineMaps: typeof en.offlineMaps = {
     progress: '{{percent}}% di circa {{size}}',
     progressLabel: 'Avanzamento del download',
     failure: 'Il download si è interrotto. Controlla il campo e lo spazio libero sul telefono.',
-    unknownRoute: 'Percorso personale',
+    unknownRoute: 'Il tuo percorso',
   },
   deletion: {
     label: 'Elimina la mappa: {{name}}',
@@ -60,7 +58,7 @@ export const offlineMaps: typeof en.offlineMaps = {
     confirm: 'Elimina la mappa',
   },
   cancellation: {
-    label: 'Annulla il download: {{name}}',
+    label: 'Interrompi il download: {{name}}',
     title: 'Interrompere il download?',
     message: 'Quanto scaricato finora verrà rimosso dal telefono.',
     confirm: 'Interrompi il download',

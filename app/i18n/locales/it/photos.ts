@@ -38,8 +38,6 @@ export const photos: typeof en.photos = {
     },
   },
   photoLabel: 'Foto, {{date}}',
-  day: 'Giorno {{dayNumber}}',
-  beforeWalk: 'Prima del cammino',
   upload: {
     uploading: 'Caricamento in corso',
     waiting: 'In attesa di campo',
@@ -66,7 +64,6 @@ export const photos: typeof en.photos = {
     previous: 'Foto precedente',
     next: 'Foto successiva',
     share: 'Condividi',
-    near: 'Vicino a {{village}}',
     notDownloaded:
       'La foto intera non è ancora su questo telefono. Si caricherà quando avrai campo.',
     onOtherPhone: 'Questa foto comparirà quando l’altro telefono l’avrà caricata.',

@@ -21,18 +21,13 @@ export const profile: typeof en.profile = {
     account: 'Account',
   },
   visibility: {
-    title: 'Visibile agli altri pellegrini',
     on: 'Vedono il tuo nome e la distanza indicativa, mai la posizione esatta',
     off: 'Non compari tra le persone vicine',
   },
   language: 'Lingua',
   links: {
-    places: 'I miei luoghi',
     placesDetail: 'Fontane, bar e ripari che hai aggiunto',
-    downloads: 'Download offline',
-    downloadsDetail: 'Mappe che funzionano senza segnale',
     purchasesDetail: 'Sblocca percorsi o ripristina',
-    blocked: 'Persone bloccate',
   },
   signOut: {
     action: 'Esci',

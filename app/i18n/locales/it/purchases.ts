@@ -4,8 +4,6 @@ export const purchases: typeof en.purchases = {
   title: 'Acquisti',
   subtitle: 'Paghi una volta, cammini per sempre',
   unlockTitle: 'Sblocca questo percorso',
-  stageCount_one: '{{count}} tappa',
-  stageCount_other: '{{count}} tappe',
   benefits: {
     stages: 'Ogni tappa con profilo e meteo',
     hostels: 'Ostelli per pellegrini lungo la via',

@@ -5,8 +5,6 @@ export const routes: typeof en.routes = {
   createRoute: 'Crea un percorso',
   ownRoutes: 'I tuoi percorsi',
   catalogRoutes: 'Cammini di Santiago',
-  stageCount_one: '{{count}} tappa',
-  stageCount_other: '{{count}} tappe',
   kmMark: 'km {{km}}',
   distance: 'Distanza',
   sections: {

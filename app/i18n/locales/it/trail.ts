@@ -21,7 +21,7 @@ export const trail: typeof en.trail = {
     preview: 'Nessuno ti vede finché non lo decidi tu. Ecco tutto ciò che vedrebbero:',
     position: {
       title: 'Mai la tua posizione esatta',
-      message: 'Solo il paese più vicino e il tuo punto sul percorso, al mezzo chilometro.',
+      message: 'Solo il paese più vicino e il tuo punto sul percorso, arrotondato a 500 m.',
     },
     audience: {
       title: 'Solo i pellegrini sul tuo percorso',
@@ -35,7 +35,7 @@ export const trail: typeof en.trail = {
   },
   visibility: {
     show: 'Mostrami agli altri pellegrini',
-    detail: 'Il tuo nome e la posizione, al mezzo chilometro',
+    detail: 'Il tuo nome e la posizione, arrotondata a 500 m',
     hidden: 'Gli altri pellegrini non ti vedono.',
     stale: 'La tua posizione è stata aggiornata {{age}}. Gli altri ti rivedranno quando riparti.',
   },
@@ -58,8 +58,6 @@ export const trail: typeof en.trail = {
       message:
         'Avvicinati a meno di {{distance}} dal percorso per vedere i pellegrini e usare la bacheca. Fino ad allora nessuno ti vede.',
     },
-    chooseRoute: 'Scegli un percorso',
-    openWalk: 'Apri il mio cammino',
   },
   status: {
     offlineTitle: 'Qui non c’è campo',
@@ -95,12 +93,6 @@ export const trail: typeof en.trail = {
     summary:
       'Pellegrini sul percorso: {{ahead}} più avanti, {{behind}} più indietro, {{village}} nel prossimo paese',
   },
-  offset: {
-    near: 'Vicino a te',
-    ahead: '{{distance}} più avanti',
-    behind: '{{distance}} più indietro',
-  },
-  nearVillage: 'Vicino a {{village}}',
   board: {
     title: 'Intorno a te',
     range: 'Entro {{distance}}',
@@ -117,7 +109,6 @@ export const trail: typeof en.trail = {
     own: 'Il tuo post',
     options: 'Opzioni per il post di {{name}}',
     sending: 'Pubblicazione in corso',
-    waiting: 'In attesa di segnale',
     failed: 'Non pubblicato',
     delete: 'Elimina post',
     deleteTitle: 'Eliminare questo post?',

@@ -93,7 +93,6 @@ export const walk: typeof en.walk = {
     pace: 'min / km',
     ascent: 'Salita',
   },
-  day: 'Giorno {{number}}',
   distanceTo: '{{distance}} a {{place}}',
   distanceFrom: 'A {{distance}} da {{place}}',
   active: {
@@ -131,7 +130,7 @@ export const walk: typeof en.walk = {
     otherPhoneTitle: 'C’è una tappa aperta su un altro telefono',
     otherPhone:
       'Terminala lì per conservare i suoi {{distance}}. Qui puoi iniziarne un’altra quando vuoi.',
-    offline: 'Nessuna connessione. Il cammino è salvato sul telefono e verrà caricato più tardi.',
+    offline: 'Nessun segnale. Il cammino è salvato sul telefono e verrà caricato più tardi.',
     overdueTitle: 'La tappa del {{date}} è ancora aperta',
     overdue: 'Concludila prima di partire, così oggi avrà la sua tappa.',
   },
@@ -139,8 +138,6 @@ export const walk: typeof en.walk = {
     next: 'Prossimo ostello',
     title: 'Ostelli vicini',
     subtitle: 'Sono esclusi quelli che oggi risultano chiusi.',
-    ahead: 'tra {{distance}}',
-    behind: '{{distance}} indietro',
     here: 'Qui',
   },
   emergency: {
@@ -188,8 +185,6 @@ export const walk: typeof en.walk = {
     map: 'Mappa della traccia registrata',
     noTrack: 'In questa tappa non è stata registrata alcuna traccia.',
     write: 'Scrivi',
-    pending: 'In attesa di caricamento',
-    failed: 'Caricamento non riuscito',
   },
   progress: {
     label: 'Avanzamento dell’intero cammino',

@@ -1,7 +1,7 @@
-import { placeLabels } from './mapLabels';
+import { layOutLabels } from './mapLabels';
 
 it('moves a colliding label below its point', () => {
-  const labels = placeLabels(
+  const labels = layOutLabels(
     [
       { text: 'Melide', point: [300, 200] },
       { text: 'Arzúa', point: [345, 200] },
@@ -12,7 +12,7 @@ it('moves a colliding label below its point', () => {
 });
 
 it('labels only the first of several close points', () => {
-  const labels = placeLabels(
+  const labels = layOutLabels(
     ['Melide', 'Arzúa', 'Boente'].map((text) => ({ text, point: [300, 200] })),
     1,
   );
@@ -20,12 +20,12 @@ it('labels only the first of several close points', () => {
 });
 
 it('shifts a label at the edge into the view box', () => {
-  const [label] = placeLabels([{ text: 'Santiago de Compostela', point: [5, 200] }], 1);
+  const [label] = layOutLabels([{ text: 'Santiago de Compostela', point: [5, 200] }], 1);
   expect(label?.offset[0]).toBeGreaterThan(60);
 });
 
 it('puts a label beside a line that runs north to south', () => {
-  const [label] = placeLabels([{ text: 'Tui', point: [300, 200] }], 1, [
+  const [label] = layOutLabels([{ text: 'Tui', point: [300, 200] }], 1, [
     [300, 180],
     [300, 220],
   ]);

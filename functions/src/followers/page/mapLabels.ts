@@ -1,3 +1,4 @@
+import { truncateText } from '@vieira/core';
 import { clamp, minBy } from 'es-toolkit';
 import { MAP_HEIGHT, MAP_WIDTH, type MapPoint } from './mapViewport';
 
@@ -16,7 +17,7 @@ export interface LabelRequest {
   point: MapPoint;
 }
 
-interface PlacedLabel extends LabelRequest {
+interface PositionedLabel extends LabelRequest {
   /** From `point` to the centre of the text, in marker units. */
   offset: MapPoint;
 }
@@ -33,12 +34,6 @@ function isOverlapping(first: Box, second: Box): boolean {
     Math.abs(first.x - second.x) * 2 < first.width + second.width &&
     Math.abs(first.y - second.y) * 2 < first.height + second.height
   );
-}
-
-function truncateLabel(text: string): string {
-  const characters = Array.from(text);
-  if (characters.length <= MAX_LABEL_LENGTH) return text;
-  return `${characters.slice(0, MAX_LABEL_LENGTH - 1).join('')}…`;
 }
 
 /** Returns the boxes above, below, right and left of `point` that fit the view box's width. */
@@ -58,14 +53,14 @@ function listCandidateBoxes(text: string, [x, y]: MapPoint, scale: number): Box[
 
 /**
  * Puts each label, in order of priority, where it covers the fewest `linePoints`, for markers drawn
- * at `scale`. A label is dropped if it repeats or crowds another, or if every position overlaps a
- * label or a marker. The first label may overlap markers.
+ * at `scale`. A label is dropped if it repeats another or is within `MIN_POINT_SPACING` of one, or
+ * if every position overlaps a label or a marker. The first label may overlap markers.
  */
-export function placeLabels(
+export function layOutLabels(
   requests: readonly LabelRequest[],
   scale: number,
   linePoints: readonly MapPoint[] = [],
-): PlacedLabel[] {
+): PositionedLabel[] {
   const countCoveredPoints = (box: Box) =>
     linePoints.filter(([x, y]) => isOverlapping(box, { x, y, width: 0, height: 0 })).length;
   const markerSize = MARKER_SIZE * scale;
@@ -75,10 +70,10 @@ export function placeLabels(
     width: markerSize,
     height: markerSize,
   }));
-  const labels: PlacedLabel[] = [];
+  const labels: PositionedLabel[] = [];
 
   for (const request of requests) {
-    const text = truncateLabel(request.text);
+    const text = truncateText(request.text, MAX_LABEL_LENGTH);
     const [pointX, pointY] = request.point;
     const isVisible = pointX >= 0 && pointX <= MAP_WIDTH && pointY >= 0 && pointY <= MAP_HEIGHT;
     const isRedundant = labels.some(

@@ -6,7 +6,7 @@ import type { WalkContent } from '../fetchWalkContent';
 import type { SharedPlace } from '../sharedRecords';
 import { ICON_PATHS } from './icons';
 import { MARKER_SCALES } from './mapCss';
-import { placeLabels, type LabelRequest } from './mapLabels';
+import { layOutLabels, type LabelRequest } from './mapLabels';
 import {
   createMapViewport,
   MAP_HEIGHT,
@@ -40,7 +40,7 @@ function renderPlacePin(viewport: MapViewport, { name, type, lon, lat }: SharedP
 /** Renders one set of labels for each marker scale. CSS shows the set that fits the map's width. */
 function renderLabels(requests: LabelRequest[], linePoints: MapPoint[]): Markup[] {
   return Object.entries(MARKER_SCALES).flatMap(([name, scale]) =>
-    placeLabels(requests, scale, linePoints).map(({ point, offset: [x, y], text }) =>
+    layOutLabels(requests, scale, linePoints).map(({ point, offset: [x, y], text }) =>
       renderMarker(point, `label-${name}`, html`<text x="${x}" y="${y}">${text}</text>`),
     ),
   );

@@ -1,5 +1,5 @@
-import { getBounds, RADIANS_PER_DEGREE, type Coordinates } from '@vieira/core';
-import { clamp, range, round } from 'es-toolkit';
+import { getBounds, projectToWorld, type Coordinates } from '@vieira/core';
+import { range, round } from 'es-toolkit';
 
 export type MapPoint = [x: number, y: number];
 
@@ -13,15 +13,8 @@ const TILED_SIZE = 1040;
 const MIN_TILE_SIZE = 440;
 /** Limits the scale of a very short route to zoom level 14. */
 const MAX_WORLD_SIZE = 512 * 2 ** 14;
-const MAX_LATITUDE = 85;
 /** A vertex closer than this to the previous one is dropped, which bounds the size of a path. */
 const MIN_VERTEX_SPACING = 2.5;
-
-/** Web Mercator, with both axes from 0 to 1. */
-export function projectToWorld([lon, lat]: Coordinates): MapPoint {
-  const latitudeRadians = clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
-  return [lon / 360 + 0.5, 0.5 - Math.asinh(Math.tan(latitudeRadians)) / (2 * Math.PI)];
-}
 
 /** Returns the projection that centres `framedCoordinates` in the view box. */
 export function createMapViewport(framedCoordinates: readonly Coordinates[]) {

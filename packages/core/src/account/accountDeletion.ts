@@ -3,7 +3,7 @@ import { defineCallable, idSchema } from '../common';
 
 export const DELETION_REFUSAL_REASONS = ['recentSignInRequired'] as const;
 
-export const deleteAccountCallable = defineCallable('deleteAccount', z.object({}), z.object({}));
+export const deleteAccountCallable = defineCallable('deleteAccount', z.object({}), z.null());
 
 /** Tells a phone that lost the response of `deleteAccount` whether the deletion was accepted. */
 export const getDeletionStatusCallable = defineCallable(

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const MIN_PASSWORD_LENGTH = 8;
+const MIN_PASSWORD_LENGTH = 8;
 
 export const emailSchema = z
   .string()
@@ -8,6 +8,8 @@ export const emailSchema = z
   .toLowerCase()
   .max(254, 'invalidEmail')
   .pipe(z.email('invalidEmail'));
+
+export const currentPasswordSchema = z.string().min(1, 'required');
 
 export const newPasswordSchema = z
   .string()

@@ -25,7 +25,7 @@ export type SignInGrant = z.infer<typeof signInGrantSchema>;
 export const requestSignInCodeCallable = defineCallable(
   'requestSignInCode',
   z.object({ email: emailSchema, language: languageSchema }),
-  z.object({}),
+  z.null(),
 );
 
 export const redeemSignInCodeCallable = defineCallable(

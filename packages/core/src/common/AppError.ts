@@ -35,8 +35,8 @@ export class AppError extends Error {
 }
 
 /** Creates the failure for a request that a product rule refuses. */
-export function createRefusal(reason: string, message: string): AppError {
-  return new AppError('refused', message, { reason });
+export function createRefusal(reason: string, message: string, cause?: unknown): AppError {
+  return new AppError('refused', message, { reason, cause });
 }
 
 export function getFailureKind(error: unknown): FailureKind {

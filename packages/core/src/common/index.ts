@@ -7,3 +7,4 @@ export * from './palette';
 export * from './scallopPath';
 export * from './text';
 export * from './time';
+export * from './token';

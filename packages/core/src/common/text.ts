@@ -19,6 +19,20 @@ export function foldText(text: string): string {
     .trim();
 }
 
+/** Returns whether `text` contains every word of `query`, ignoring case and accents. */
+export function matchesQuery(text: string, query: string): boolean {
+  const foldedText = foldText(text);
+  const words = foldText(query).split(/[\s'’-]+/);
+  return words.every((word) => foldedText.includes(word));
+}
+
+/** Shortens `text` to `maxLength` code points, including the ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  const characters = Array.from(text);
+  if (characters.length <= maxLength) return text;
+  return `${characters.slice(0, maxLength - 1).join('')}…`;
+}
+
 /** Schema of a user-written field. Issue messages are keys of the app's `validation` strings. */
 export function createTextSchema(minLength: number, maxLength: number) {
   return z
@@ -28,3 +42,6 @@ export function createTextSchema(minLength: number, maxLength: number) {
     .refine((text) => countCharacters(text) >= minLength, 'tooShort')
     .refine((text) => countCharacters(text) <= maxLength, 'tooLong');
 }
+
+export const MAX_LOCATION_NAME_LENGTH = 120;
+export const locationNameSchema = createTextSchema(1, MAX_LOCATION_NAME_LENGTH);

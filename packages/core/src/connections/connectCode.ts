@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { defineCallable, MINUTE_MS, timestampSchema } from '../common';
+import { tokenSchema } from '../common/token';
 import { connectionSchema } from './connection';
 
 export const CONNECT_TOKEN_LIFETIME_MS = 10 * MINUTE_MS;
 
 const CODE_PREFIX = 'vieira://connect/';
-const tokenSchema = z.string().regex(/^[\w-]{43}$/);
 
 /** Returns the text of the QR code for `token`. */
 export function formatConnectCode(token: string): string {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { ownedRecordSchema, timestampSchema } from '../common';
-import { locationNameSchema } from '../walk';
+import { locationNameSchema } from '../common/text';
 import { encodedPathSchema } from './encodedPath';
 
 export const MAX_CUSTOM_STAGE_COUNT = 200;

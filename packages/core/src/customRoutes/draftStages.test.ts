@@ -7,7 +7,7 @@ import {
   DEFAULT_ROUTE_NAMES,
   generateRecording,
 } from '../../../../test/utils/customRouteFixtures';
-import { MAX_LOCATION_NAME_LENGTH } from '../walk';
+import { MAX_LOCATION_NAME_LENGTH } from '../common/text';
 import { MAX_CUSTOM_STAGE_COUNT } from './customRoute';
 import {
   buildCustomRouteFields,

@@ -5,8 +5,8 @@ import {
   createSavedRoute,
   generateRecording,
 } from '../../../../test/utils/customRouteFixtures';
+import { MAX_LOCATION_NAME_LENGTH } from '../common/text';
 import { projectOntoLine } from '../geometry';
-import { MAX_LOCATION_NAME_LENGTH } from '../walk';
 import { buildCustomRoute } from './buildCustomRoute';
 import { MAX_CUSTOM_STAGE_COUNT } from './customRoute';
 import type { GpxPoint } from './gpx';

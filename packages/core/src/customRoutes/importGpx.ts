@@ -1,4 +1,4 @@
-import { MAX_LOCATION_NAME_LENGTH } from '../walk';
+import { MAX_LOCATION_NAME_LENGTH } from '../common/text';
 import { MAX_CUSTOM_STAGE_COUNT } from './customRoute';
 import { encodeMeasuredPath } from './encodedPath';
 import { createGpxRefusal, type GpxPoint } from './gpx';

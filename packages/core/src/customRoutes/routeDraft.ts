@@ -1,8 +1,8 @@
 import { windowed } from 'es-toolkit';
 import * as z from 'zod';
 import { createRefusal, createTextSchema, idSchema, type AppError } from '../common';
+import { MAX_LOCATION_NAME_LENGTH } from '../common/text';
 import { latitudeSchema, longitudeSchema, type Coordinates } from '../geometry';
-import { MAX_LOCATION_NAME_LENGTH } from '../walk';
 import type { CustomRoute } from './customRoute';
 import { hasGapBetween } from './editPath';
 import {

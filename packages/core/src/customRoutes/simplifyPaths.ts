@@ -1,8 +1,8 @@
 import { clamp, sumBy } from 'es-toolkit';
-import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '../geometry';
+import { RADIANS_PER_DEGREE } from '../geometry';
+import { METERS_PER_DEGREE } from '../geometry/coordinates';
 import { getPathPoint, type PathPoint } from './pathPoints';
 
-const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 const INITIAL_TOLERANCE_M = 2;
 const TOLERANCE_GROWTH_FACTOR = 1.5;
 /** Longer spans are halved unexamined, which bounds the quadratic worst case of Douglas-Peucker. */

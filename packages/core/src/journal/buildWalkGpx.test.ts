@@ -1,6 +1,6 @@
 import { createPlace, createStageLog } from '../../../../test/utils/journalFixtures';
 import { parseGpx } from '../customRoutes';
-import { encodeTrack } from '../walk';
+import { encodeTrack } from '../tracking/trackEncoding';
 import { buildWalkGpx } from './buildWalkGpx';
 
 const trackWithPause = encodeTrack(

@@ -1,15 +1,19 @@
 import { sortBy } from 'es-toolkit';
 import { formatGpx, type GpxPoint, type GpxTrack, type GpxWaypoint } from '../customRoutes';
-import { decodeTrack, type StageLog } from '../walk';
+import { groupTrackSegments } from '../tracking/locationFix';
+import { decodeTrack } from '../tracking/trackEncoding';
+import type { StageLog } from '../walk';
 import type { WalkJournal } from './journalDays';
 
 function buildSegments({ track }: StageLog): GpxPoint[][] {
-  const segments: GpxPoint[][] = [];
-  for (const { lon, lat, altitudeM, timestamp, isSegmentStart } of decodeTrack(track)) {
-    if (isSegmentStart || segments.length === 0) segments.push([]);
-    segments.at(-1)?.push({ lon, lat, timestamp, elevationM: altitudeM });
-  }
-  return segments;
+  return groupTrackSegments(decodeTrack(track)).map((segment) =>
+    segment.map(({ lon, lat, timestamp, altitudeM }) => ({
+      lon,
+      lat,
+      timestamp,
+      elevationM: altitudeM,
+    })),
+  );
 }
 
 /** Returns a GPX document with a track per stage and a waypoint per overnight stop and place. */

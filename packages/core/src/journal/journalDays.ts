@@ -1,11 +1,12 @@
-import { attempt, groupBy, memoize, sortBy, uniq } from 'es-toolkit';
-import { getLocalDate } from '../common';
+import { groupBy, sortBy, uniq } from 'es-toolkit';
+import { getDateInTimeZone } from '../common/time';
 import type { Encouragement } from '../followers';
 import type { Place } from '../map';
 import type { Photo, Stamp } from '../photos';
-import { getDayNumber, type StageLog, type Walk } from '../walk';
+import type { StageLog, Walk } from '../walk';
+import { getUnloggedOpenStage } from '../walk/walkTotals';
 import type { JournalEntry } from './journalEntry';
-import { getWalkEndDate } from './walkSummary';
+import { getWalkDayNumber, type WalkDayNumber } from './walkSummary';
 
 /** A walk with its records, in any order. */
 export interface WalkJournal {
@@ -26,8 +27,7 @@ export interface EntryWithPhotos {
 /** Every list is in chronological order. */
 export interface JournalDay {
   date: string;
-  /** The 1-based day of the walk, or the side of the walk on which `date` lies. */
-  dayNumber: number | 'before' | 'after';
+  dayNumber: WalkDayNumber;
   stageLogs: StageLog[];
   openStage: Walk['openStage'];
   entries: EntryWithPhotos[];
@@ -36,18 +36,6 @@ export interface JournalDay {
   places: Place[];
   stamps: Stamp[];
   encouragements: Encouragement[];
-}
-
-/** Returns null for a `timeZone` that this engine does not know. */
-const getDateFormat = memoize((timeZone: string) => {
-  const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' } as const;
-  const [, format] = attempt(() => new Intl.DateTimeFormat('en-GB', options));
-  return format;
-});
-
-function getDateInTimeZone(timestamp: number, timeZone: string): string {
-  const dayMonthYear = getDateFormat(timeZone)?.format(timestamp);
-  return dayMonthYear?.split('/').reverse().join('-') ?? getLocalDate(timestamp);
 }
 
 /** Skips deleted photos, and an entry that had nothing else. */
@@ -65,9 +53,7 @@ function groupByDate<Item extends { date: string }>(items: readonly Item[], time
 /** Returns the days that have a record, newest first. */
 export function groupJournalDays(journal: WalkJournal): JournalDay[] {
   const { walk } = journal;
-  const endDate = getWalkEndDate(walk, journal.stageLogs);
-  const isOpenStageLogged = journal.stageLogs.some(({ id }) => id === walk.openStage?.id);
-  const openStage = isOpenStageLogged ? null : walk.openStage;
+  const openStage = getUnloggedOpenStage(walk, journal.stageLogs);
   const attachedPhotoIds = new Set(journal.entries.flatMap(({ photoIds }) => photoIds));
   const unattachedPhotos = journal.photos.filter(({ id }) => !attachedPhotoIds.has(id));
 
@@ -89,8 +75,7 @@ export function groupJournalDays(journal: WalkJournal): JournalDay[] {
     .reverse()
     .map((date) => ({
       date,
-      dayNumber:
-        endDate !== null && date > endDate ? 'after' : (getDayNumber(walk, date) ?? 'before'),
+      dayNumber: getWalkDayNumber(walk, journal.stageLogs, date),
       stageLogs: groups.stageLogs[date] ?? [],
       openStage: openStage?.date === date ? openStage : null,
       entries: groups.entries[date] ?? [],

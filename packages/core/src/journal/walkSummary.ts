@@ -1,5 +1,6 @@
-import { maxBy, orderBy, sumBy } from 'es-toolkit';
+import { orderBy, sumBy } from 'es-toolkit';
 import { getDayNumber, isAtDestination, sumWalkedKm, type StageLog, type Walk } from '../walk';
+import { findLatestStageLog } from '../walk/stageLog';
 
 const STATUS_ORDER: readonly Walk['status'][] = ['active', 'paused', 'planned', 'finished'];
 
@@ -18,20 +19,33 @@ export interface WalkSummary {
 /** Returns the last day of a finished walk: that of its last stage, however late it was closed. */
 export function getWalkEndDate(walk: Walk, stageLogs: readonly StageLog[]): string | null {
   if (walk.status !== 'finished') return null;
-  return maxBy(stageLogs, ({ endedAt }) => endedAt)?.date ?? walk.finishDate;
+  return findLatestStageLog(stageLogs, walk.id)?.date ?? walk.finishDate;
+}
+
+/** The 1-based day of a walk, or the side of the walk on which a date lies. */
+export type WalkDayNumber = number | 'before' | 'after';
+
+export function getWalkDayNumber(
+  walk: Walk,
+  stageLogs: readonly StageLog[],
+  date: string,
+): WalkDayNumber {
+  const endDate = getWalkEndDate(walk, stageLogs);
+  if (endDate !== null && date > endDate) return 'after';
+  return getDayNumber(walk, date) ?? 'before';
 }
 
 /** Returns the last day walked on a paused walk, or null if the walk is not paused. */
 function getPauseDate(walk: Walk, stageLogs: readonly StageLog[]): string | null {
   if (walk.status !== 'paused') return null;
-  return walk.openStage?.date ?? maxBy(stageLogs, ({ endedAt }) => endedAt)?.date ?? walk.startDate;
+  return walk.openStage?.date ?? findLatestStageLog(stageLogs, walk.id)?.date ?? walk.startDate;
 }
 
 function getOutcome(
   walk: Walk,
   stageLogs: readonly StageLog[],
 ): Pick<WalkSummary, 'outcome' | 'reachedName'> {
-  const lastLog = maxBy(stageLogs, ({ endedAt }) => endedAt);
+  const lastLog = findLatestStageLog(stageLogs, walk.id);
   if (!lastLog) return { outcome: 'unrecorded', reachedName: walk.startName };
   return stageLogs.some(({ endKm }) => isAtDestination(walk, endKm))
     ? { outcome: 'reached', reachedName: walk.endName }

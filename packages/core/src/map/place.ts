@@ -13,7 +13,7 @@ export const MAX_PLACE_NAME_LENGTH = 60;
 export const MAX_PLACE_NOTE_LENGTH = 500;
 
 export const placeSchema = ownedRecordSchema.extend({
-  /** The walk whose journal and follow page show this place. */
+  /** The walk whose journal and follower page show this place. */
   walkId: idSchema.nullable(),
   name: createTextSchema(1, MAX_PLACE_NAME_LENGTH),
   type: z.enum(PLACE_TYPES),

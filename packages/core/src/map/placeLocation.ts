@@ -1,9 +1,9 @@
-import { measureDistanceM, projectOntoLine, type Coordinates } from '../geometry';
-import { findNearestVillage, type Route } from '../routes';
+import { projectOntoLine, type Coordinates } from '../geometry';
+import type { Route } from '../routes';
+import { findNearbyVillage } from '../routes/routePosition';
 
 const MAX_ON_ROUTE_OFFSET_M = 150;
 const MAX_NEAR_ROUTE_OFFSET_M = 2000;
-const MAX_VILLAGE_DISTANCE_M = 5000;
 
 export interface PlaceLocation {
   /** Null when no village of the route is nearby. */
@@ -17,12 +17,8 @@ export interface PlaceLocation {
 
 export function locatePlace(route: Route, coordinates: Coordinates): PlaceLocation {
   const { offsetM } = projectOntoLine(route.line, coordinates);
-  const village = findNearestVillage(route, coordinates);
-  const isVillageNearby =
-    village !== null &&
-    measureDistanceM(coordinates, [village.lon, village.lat]) <= MAX_VILLAGE_DISTANCE_M;
   return {
-    villageName: isVillageNearby ? village.name : null,
+    villageName: findNearbyVillage(route, coordinates)?.name ?? null,
     offsetM,
     isOnRoute: offsetM <= MAX_ON_ROUTE_OFFSET_M,
     isNearRoute: offsetM <= MAX_NEAR_ROUTE_OFFSET_M,

@@ -1,5 +1,6 @@
 import { clamp, sortBy, sum, sumBy, uniq } from 'es-toolkit';
-import { RADIANS_PER_DEGREE, type Bounds } from '../geometry';
+import type { Bounds } from '../geometry';
+import { projectToWorld } from '../geometry/mercator';
 
 /** Mapbox stores at most this many tile packs on one phone. */
 export const MAX_TILE_PACK_COUNT = 750;
@@ -19,14 +20,13 @@ function getTileRange([west, south, east, north]: Bounds, zoom: number): TileRan
   const tilesPerAxis = 2 ** zoom;
   const getIndex = (fraction: number) =>
     clamp(Math.floor(fraction * tilesPerAxis), 0, tilesPerAxis - 1);
-  const getColumn = (lon: number) => getIndex((lon + 180) / 360);
-  const getRow = (lat: number) =>
-    getIndex((1 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / Math.PI) / 2);
+  const [left, top] = projectToWorld([west, north]);
+  const [right, bottom] = projectToWorld([east, south]);
   return {
-    left: getColumn(west),
-    right: getColumn(east) + 1,
-    top: getRow(north),
-    bottom: getRow(south) + 1,
+    left: getIndex(left),
+    right: getIndex(right) + 1,
+    top: getIndex(top),
+    bottom: getIndex(bottom) + 1,
   };
 }
 

@@ -1,12 +1,8 @@
 import { range } from 'es-toolkit';
 import { buildDemoWalk } from '../../../../dev/seed/buildDemoWalk';
 import type { Walk } from '../walk';
-import {
-  buildPassportPages,
-  countCompostelaStamps,
-  findStampPlace,
-  listStampDates,
-} from './passport';
+import { countCompostelaStamps } from '../walk/compostela';
+import { buildPassportPages, findStampPlace, listStampDates } from './passport';
 import type { Stamp } from './stamp';
 
 const TODAY = '2027-05-11';

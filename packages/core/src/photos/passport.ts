@@ -1,44 +1,13 @@
 import { chunk, minBy, range, sortBy } from 'es-toolkit';
 import { DAY_MS } from '../common';
-import { getCoordinates, getLinePoint, measureDistanceM, type Coordinates } from '../geometry';
 import type { Route } from '../routes';
 import type { Walk } from '../walk';
 import type { Stamp } from './stamp';
 
 export const STAMPS_PER_PAGE = 4;
-export const COMPOSTELA_DAILY_STAMP_COUNT = 2;
 
 /** Pilgrims also collect stamps on the days just before setting out and after arriving. */
 const STAMP_DATE_MARGIN_MS = 3 * DAY_MS;
-const COMPOSTELA_DISTANCE_KM = 100;
-const SANTIAGO_CATHEDRAL: Coordinates = [-8.5446, 42.8806];
-const SANTIAGO_RADIUS_M = 2000;
-
-/** True on the last 100 km of a route that ends in Santiago, custom routes included. */
-function isInCompostelaZone({ line, totalKm }: Route, kmAlong: number): boolean {
-  const routeEnd = getCoordinates(getLinePoint(line, line.length - 1));
-  return (
-    measureDistanceM(routeEnd, SANTIAGO_CATHEDRAL) <= SANTIAGO_RADIUS_M &&
-    totalKm - kmAlong <= COMPOSTELA_DISTANCE_KM
-  );
-}
-
-interface CompostelaQuery {
-  walk: Walk;
-  route: Route;
-  kmAlong: number;
-  stamps: readonly Stamp[];
-  today: string;
-}
-
-/** Counts the stamps of `today`. Returns null where the Compostela's daily rule does not apply. */
-export function countCompostelaStamps(query: CompostelaQuery): number | null {
-  const { walk, route, kmAlong, stamps, today } = query;
-  const isWalkingDay =
-    walk.status === 'active' || walk.status === 'paused' || walk.finishDate === today;
-  if (!isWalkingDay || !isInCompostelaZone(route, kmAlong)) return null;
-  return stamps.filter((stamp) => stamp.date === today).length;
-}
 
 /** Lists the dates that a stamp of `walk` can have, newest first and including `stampDate`. */
 export function listStampDates(walk: Walk, today: string, stampDate: string): string[] {

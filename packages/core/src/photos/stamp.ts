@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { idSchema, localDateSchema, ownedRecordSchema, timestampSchema } from '../common';
-import { locationNameSchema } from '../walk';
+import { locationNameSchema } from '../common/text';
 
 /** The fields that the walker can edit. */
 export const stampDetailsSchema = z.object({ place: locationNameSchema, date: localDateSchema });

@@ -1,4 +1,5 @@
-import { countDaysBetween, foldText } from '../common';
+import { countDaysBetween } from '../common';
+import { matchesQuery } from '../common/text';
 import type { Hostel, Route, Stage } from './route';
 
 type HostelStatus = 'open' | 'closed' | 'unknown';
@@ -75,11 +76,9 @@ export function isPublicHostel({ kind }: Pick<Hostel, 'kind'>): boolean {
 
 /** Keeps the hostels whose name or village has every word of `query`, ignoring case and accents. */
 export function searchHostels(hostels: readonly Hostel[], query: string): Hostel[] {
-  const words = foldText(query).split(/[\s'’-]+/);
-  return hostels.filter(({ name, villageName }) => {
-    const searchableText = foldText(`${name} ${villageName ?? ''}`);
-    return words.every((word) => searchableText.includes(word));
-  });
+  return hostels.filter(({ name, villageName }) =>
+    matchesQuery(`${name} ${villageName ?? ''}`, query),
+  );
 }
 
 /** `isOpenOnly` also removes the hostels whose status on `localDate` is unknown. */

@@ -98,6 +98,11 @@ export interface RouteSummary {
   lineAccuracy: 'surveyed' | 'approximate';
 }
 
+/** True for a catalog line that only approximates the waymarked path. */
+export function isLineIllustrative({ lineAccuracy, isCustom }: RouteSummary): boolean {
+  return lineAccuracy === 'approximate' && !isCustom;
+}
+
 export const DIFFICULTY_LEVELS = ['easy', 'moderate', 'hard'] as const;
 
 export interface RouteGuide {

@@ -4,7 +4,7 @@ import * as z from 'zod';
 const MIN_ELEVATION_CHANGE_M = 3;
 /** Length of track over which altitudes are filtered. */
 const FILTER_LENGTH_M = 100;
-/** The fewest samples that can outvote a spike. */
+/** The fewest samples that can reject an outlier. */
 const MIN_SAMPLE_COUNT = 3;
 const MAX_SAMPLE_COUNT = 12;
 

@@ -17,15 +17,20 @@ export interface TrackPoint extends LocationFix {
   isSegmentStart: boolean;
 }
 
-/** Returns one line for each continuously walked section of a track. */
-export function splitTrackSegments(points: readonly TrackPoint[]): Coordinates[][] {
-  const segments: Coordinates[][] = [];
-  for (const { lon, lat, isSegmentStart } of points) {
+/** Groups the points of each continuously walked section of a track. */
+export function groupTrackSegments(points: readonly TrackPoint[]): TrackPoint[][] {
+  const segments: TrackPoint[][] = [];
+  for (const point of points) {
     const segment = segments.at(-1);
-    if (segment && !isSegmentStart) segment.push([lon, lat]);
-    else segments.push([[lon, lat]]);
+    if (segment && !point.isSegmentStart) segment.push(point);
+    else segments.push([point]);
   }
   return segments;
+}
+
+/** Returns one line for each continuously walked section of a track. */
+export function splitTrackSegments(points: readonly TrackPoint[]): Coordinates[][] {
+  return groupTrackSegments(points).map((segment) => segment.map(({ lon, lat }) => [lon, lat]));
 }
 
 /** Keeps about `maxPointCount` evenly spaced points, plus both ends of every segment. */

@@ -13,7 +13,6 @@ import type { LocationFix, TrackPoint } from './locationFix';
 import {
   addFixes,
   createTracker,
-  finishTracker,
   pauseTracker,
   resumeTracker,
   summarizeTracker,
@@ -39,7 +38,7 @@ function startTracker(fixes: LocationFix[] = []): TrackerState {
 }
 
 function getFinalKm(state: TrackerState): number {
-  return summarizeTracker(finishTracker(state).state).distanceKm;
+  return summarizeTracker(pauseTracker(state).state).distanceKm;
 }
 
 describe('batches', () => {
@@ -86,7 +85,7 @@ describe('batches', () => {
       points.push(...update.points);
       state = trackerStateSchema.parse(JSON.parse(JSON.stringify(update.state)));
     }
-    expect([...points, ...finishTracker(state).points]).toEqual(expected.points);
+    expect([...points, ...pauseTracker(state).points]).toEqual(expected.points);
     expect(getFinalKm(state)).toBe(expected.distanceKm);
   });
 });
@@ -118,12 +117,12 @@ describe('active intervals', () => {
     expect(resumeTracker(startTracker(), FIRST_FIX_TIMESTAMP + DAY_MS)).toEqual(startTracker());
   });
 
-  it('commits nothing more when a paused tracker is finished', () => {
-    expect(finishTracker(paused)).toEqual({ state: paused, points: [] });
+  it('commits nothing more when a paused tracker is paused again', () => {
+    expect(pauseTracker(paused)).toEqual({ state: paused, points: [] });
   });
 
   it('keeps the only fix of a short stage', () => {
-    expect(finishTracker(startTracker(WALK_FIXES.slice(0, 1))).points).toHaveLength(1);
+    expect(pauseTracker(startTracker(WALK_FIXES.slice(0, 1))).points).toHaveLength(1);
   });
 });
 

@@ -83,11 +83,6 @@ export function resumeTracker(state: TrackerState, resumedAt: number): TrackerSt
   return { ...state, activeSince: state.activeSince ?? resumedAt };
 }
 
-/** Commits everything buffered. The summary of the returned state holds the final totals. */
-export function finishTracker(state: TrackerState): TrackerUpdate {
-  return pauseTracker(state);
-}
-
 /** A single fix far from the segment is probably a spike, and must not move the position. */
 function getLastUsableFix({ lastFix, segment, candidate }: Recording): LocationFix | null {
   const isOutlier = segment && candidate && candidate.origin.timestamp === lastFix?.timestamp;

@@ -32,15 +32,17 @@ export const POST_REFUSAL_REASONS = [
   'outdated',
 ] as const;
 
+export const postRequestSchema = z.object({
+  id: idSchema,
+  walkId: idSchema,
+  kmAlong: sharedKmSchema,
+  text: postTextSchema,
+});
+export type PostRequest = z.infer<typeof postRequestSchema>;
+
 export const createPostCallable = defineCallable(
   'createPost',
-  z.object({
-    id: idSchema,
-    walkId: idSchema,
-    kmAlong: sharedKmSchema,
-    text: postTextSchema,
-    hasAcceptedRules: z.literal(true),
-  }),
+  postRequestSchema.extend({ hasAcceptedRules: z.literal(true) }),
   bulletinPostSchema,
 );
 

@@ -1,4 +1,4 @@
-export * from '../tracking';
+export * from './compostela';
 export * from './lastKnownKm';
 export * from './openStage';
 export * from './stageEnd';

@@ -1,5 +1,5 @@
 import { compact, maxBy } from 'es-toolkit';
-import { isNearRoute } from './openStage';
+import { isProgressMeasurable } from './openStage';
 import type { Walk } from './walk';
 
 interface ProjectedFix {
@@ -17,7 +17,7 @@ export function getLastKnownKm(
   walk: Pick<Walk, 'id' | 'startKm' | 'progress'>,
   fix: ProjectedFix | null,
 ): number {
-  const usableFix = fix?.walkId === walk.id && isNearRoute(fix) ? fix : null;
+  const usableFix = fix?.walkId === walk.id && isProgressMeasurable(fix) ? fix : null;
   const latest = maxBy(compact([usableFix, walk.progress]), ({ recordedAt }) => recordedAt);
   return latest?.kmAlong ?? walk.startKm;
 }

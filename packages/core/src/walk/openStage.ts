@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { getLocalDate, idSchema, localDateSchema, MINUTE_MS, timestampSchema } from '../common';
+import { locationNameSchema } from '../common/text';
 import {
   getCoordinates,
   getPointAtKm,
@@ -22,7 +23,6 @@ import {
   type LocationFix,
   type TrackPoint,
 } from '../tracking';
-import { locationNameSchema } from './walk';
 import type { WalkEndpoint } from './walkEndpoints';
 
 const POINTS_PER_CHUNK = 128;
@@ -122,7 +122,7 @@ export function isStageOverdue({ date }: OpenStage, now: number): boolean {
   return date < getLocalDate(now);
 }
 
-export function isNearRoute({ offsetM }: { offsetM: number }): boolean {
+export function isProgressMeasurable({ offsetM }: { offsetM: number }): boolean {
   return offsetM <= MAX_PROGRESS_OFFSET_M;
 }
 
@@ -144,7 +144,7 @@ function updatePosition(stage: OpenStage, route: Route, fix: LocationFix): OpenS
     ...stage,
     position,
     isOffRoute,
-    kmAlong: isNearRoute(position) ? kmAlong : stage.kmAlong,
+    kmAlong: isProgressMeasurable(position) ? kmAlong : stage.kmAlong,
   };
 }
 
@@ -184,7 +184,7 @@ export function pauseStage(stage: OpenStage, pausedAt: number): OpenStage {
   return appendPoints({ ...stage, tracker, distanceKm, pausedAt, closedDurationMs }, points);
 }
 
-/** Pauses a stage for good. After a long gap, such as a flat battery, it ends at its last fix. */
+/** Pauses a stage permanently. After a long gap, such as a flat battery, it ends at its last fix. */
 export function closeStage(stage: OpenStage, now: number): OpenStage {
   const lastFixAt = stage.position?.recordedAt ?? now;
   return pauseStage(stage, now - lastFixAt > MAX_TRAILING_GAP_MS ? lastFixAt : now);

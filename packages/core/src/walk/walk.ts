@@ -1,22 +1,14 @@
 import { maxBy } from 'es-toolkit';
 import * as z from 'zod';
-import {
-  createTextSchema,
-  idSchema,
-  localDateSchema,
-  ownedRecordSchema,
-  timestampSchema,
-} from '../common';
-
-export const MAX_LOCATION_NAME_LENGTH = 120;
-export const locationNameSchema = createTextSchema(1, MAX_LOCATION_NAME_LENGTH);
+import { idSchema, localDateSchema, ownedRecordSchema, timestampSchema } from '../common';
+import { locationNameSchema } from '../common/text';
 
 const walkProgressSchema = z.object({
   /** Last known position on the route, rounded with `roundSharedKm`. */
   kmAlong: z.number().nonnegative(),
   /** Time of the latest GPS fix, or the time at which the walker named a distant overnight stop. */
   recordedAt: timestampSchema,
-  /** The latest fix failed `isNearRoute`, so `kmAlong` is where the walker left the route. */
+  /** The latest fix failed `isProgressMeasurable`, so `kmAlong` is where the walker left the route. */
   isOffRoute: z.boolean().default(false),
 });
 

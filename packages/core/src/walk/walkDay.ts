@@ -1,9 +1,9 @@
 import type { Route, Stage } from '../routes';
 import type { OpenStage } from './openStage';
-import type { StageLog } from './stageLog';
+import { findNextStageStart, type StageLog } from './stageLog';
 import { findDayDestination } from './stageOutlook';
 import type { Walk } from './walk';
-import { findNextStageStart, type WalkEndpoint } from './walkEndpoints';
+import type { WalkEndpoint } from './walkEndpoints';
 
 type WalkPhase = 'planned' | 'recording' | 'paused' | 'betweenStages';
 

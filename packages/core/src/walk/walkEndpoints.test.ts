@@ -1,12 +1,12 @@
 import { catalog } from '@vieira/catalog';
 import { getFrancesRoute, SARRIA_STAGE_ID } from '../../../../test/utils/francesRoute';
+import { getCompostelaEligibility } from './compostela';
 import {
-  getCompostelaEligibility,
   getDefaultSection,
   listPopularStarts,
   listWalkEndpoints,
   searchWalkEndpoints,
-  splitIntoStages,
+  splitSectionIntoStages,
 } from './walkEndpoints';
 
 const route = getFrancesRoute();
@@ -34,7 +34,10 @@ it('shortens the first and last stage of a section between villages', () => {
     start: { name: 'Ferreiros', kmAlong: 665 },
     end: { name: 'Gonzar', kmAlong: 682 },
   };
-  const names = splitIntoStages(route, section).map(({ start, end }) => [start.name, end.name]);
+  const names = splitSectionIntoStages(route, section).map(({ start, end }) => [
+    start.name,
+    end.name,
+  ]);
   expect(names).toEqual([
     ['Ferreiros', 'Portomarín'],
     ['Portomarín', 'Gonzar'],

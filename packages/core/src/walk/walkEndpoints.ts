@@ -1,8 +1,6 @@
-import { compact, maxBy, sortBy } from 'es-toolkit';
-import { foldText } from '../common';
+import { compact, sortBy } from 'es-toolkit';
+import { matchesQuery } from '../common/text';
 import type { CatalogRouteId, Route } from '../routes';
-import type { StageLog } from './stageLog';
-import type { Walk } from './walk';
 
 /** A named position at which a walk or a day starts or ends. */
 export interface WalkEndpoint {
@@ -15,8 +13,6 @@ export interface WalkSection {
   end: WalkEndpoint;
 }
 
-const COMPOSTELA_TOWN = 'Santiago de Compostela';
-const MIN_COMPOSTELA_KM = 100;
 /** A village this close to a stage boundary is the boundary's own town. */
 const SAME_TOWN_KM = 0.5;
 
@@ -56,8 +52,7 @@ export function searchWalkEndpoints<Endpoint extends WalkEndpoint>(
   endpoints: readonly Endpoint[],
   query: string,
 ): Endpoint[] {
-  const words = foldText(query).split(/[\s'’-]+/);
-  return endpoints.filter(({ name }) => words.every((word) => foldText(name).includes(word)));
+  return endpoints.filter(({ name }) => matchesQuery(name, query));
 }
 
 /** Returns the section from the start of `stageId`, or of the route, to the route's end. */
@@ -72,7 +67,7 @@ export function getDefaultSection(route: Route, stageId?: string): WalkSection {
 }
 
 /** Splits a section at the guide's stage ends. */
-export function splitIntoStages(route: Route, { start, end }: WalkSection): WalkSection[] {
+export function splitSectionIntoStages(route: Route, { start, end }: WalkSection): WalkSection[] {
   const stageEnds = route.stages
     .filter(({ endKm }) => endKm > start.kmAlong && endKm < end.kmAlong)
     .map((stage) => ({ name: stage.endName, kmAlong: stage.endKm }));
@@ -80,27 +75,4 @@ export function splitIntoStages(route: Route, { start, end }: WalkSection): Walk
     start: stageEnds[index - 1] ?? start,
     end: stageEnd,
   }));
-}
-
-/** Returns whether a section earns the pilgrim's certificate, or null if it ends elsewhere. */
-export function getCompostelaEligibility(section: WalkSection): 'eligible' | 'tooShort' | null {
-  const { start, end } = section;
-  if (end.name !== COMPOSTELA_TOWN) return null;
-  return end.kmAlong - start.kmAlong >= MIN_COMPOSTELA_KM ? 'eligible' : 'tooShort';
-}
-
-export function findLatestStageLog(
-  stageLogs: readonly StageLog[],
-  walkId: string,
-): StageLog | null {
-  const walkLogs = stageLogs.filter((stageLog) => stageLog.walkId === walkId);
-  return maxBy(walkLogs, (stageLog) => stageLog.endedAt) ?? null;
-}
-
-/** Returns where the previous day ended, or the start of the walk. */
-export function findNextStageStart(walk: Walk, stageLogs: readonly StageLog[]): WalkEndpoint {
-  const latestLog = findLatestStageLog(stageLogs, walk.id);
-  return latestLog
-    ? { name: latestLog.endName, kmAlong: latestLog.endKm }
-    : { name: walk.startName, kmAlong: walk.startKm };
 }

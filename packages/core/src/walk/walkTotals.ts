@@ -3,16 +3,20 @@ import { countDaysBetween } from '../common';
 import type { StageLog } from './stageLog';
 import type { Walk } from './walk';
 
-/**
- * Returns the km walked, including the open stage. The walk and its stage logs sync separately, so
- * an open stage that already has a log is counted once.
- */
-export function sumWalkedKm(
+/** The walk and its stage logs sync separately, so `openStage` can already have a log. */
+export function getUnloggedOpenStage(
   { openStage }: Pick<Walk, 'openStage'>,
+  stageLogs: readonly Pick<StageLog, 'id'>[],
+): Walk['openStage'] {
+  return stageLogs.some(({ id }) => id === openStage?.id) ? null : openStage;
+}
+
+/** Returns the km walked, including the open stage. */
+export function sumWalkedKm(
+  walk: Pick<Walk, 'openStage'>,
   stageLogs: readonly Pick<StageLog, 'id' | 'km'>[],
 ): number {
-  const isLogged = stageLogs.some((stageLog) => stageLog.id === openStage?.id);
-  const openStageKm = openStage && !isLogged ? openStage.km : 0;
+  const openStageKm = getUnloggedOpenStage(walk, stageLogs)?.km ?? 0;
   return sumBy(stageLogs, (stageLog) => stageLog.km) + openStageKm;
 }
 

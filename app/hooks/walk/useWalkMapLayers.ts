@@ -1,12 +1,18 @@
-import { decodeTrack, getCoordinates, getPointAtKm, type WalkDay } from '@vieira/core';
+import {
+  decodeTrack,
+  getCoordinates,
+  getPointAtKm,
+  splitTrackSegments,
+  type WalkDay,
+} from '@vieira/core';
 import { isEqual } from 'es-toolkit';
 import { useMemo, useState } from 'react';
-import { useNearbyPosts } from '../../hooks/trail/useNearbyPosts';
-import { useRecords, useWalkRecords } from '../../hooks/useRecords';
+import { listMapItems } from '../../components/Map/mapItems';
+import { buildProgressLines } from '../../components/Map/routeLayers';
+import { buildTrackLines } from '../../components/Map/trackLayers';
 import type { MapMarker } from '../../services/map/MapView';
-import { listMapItems } from '../Map/mapItems';
-import { buildProgressLines } from '../Map/routeLayers';
-import { buildTrackLines } from './trackLines';
+import { useNearbyPosts } from '../trail/useNearbyPosts';
+import { useRecords, useWalkRecords } from '../useRecords';
 
 /** The lines are sent to the native map with each new point, so only this much route is drawn. */
 const ROUTE_MARGIN_KM = 25;
@@ -36,10 +42,10 @@ export function useWalkMapLayers({ walk, route, stage, start, destination }: Wal
     [route, startKm, endKm, dayStartKm],
   );
   const chunkPoints = useMemo(() => trackChunks?.flatMap(decodeTrack) ?? [], [trackChunks]);
-  const lines = useMemo(
-    () => [...routeLines, ...buildTrackLines([...chunkPoints, ...decodeTrack(trackTail)])],
-    [routeLines, chunkPoints, trackTail],
-  );
+  const lines = useMemo(() => {
+    const segments = splitTrackSegments([...chunkPoints, ...decodeTrack(trackTail)]);
+    return [...routeLines, ...buildTrackLines(segments)];
+  }, [routeLines, chunkPoints, trackTail]);
 
   const items = useMemo(
     () => listMapItems({ route, places, photos, posts }),

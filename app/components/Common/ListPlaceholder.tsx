@@ -1,7 +1,9 @@
 import { range } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import type { ListenerStatus } from '../../controllers/trail/watchWithStatus';
-import { EmptyState, ScreenScroll, Skeleton } from '../Common';
+import type { ListenerStatus } from '../../controllers/sync/watchWithStatus';
+import { EmptyState } from './EmptyState';
+import { ScreenScroll } from './Screen';
+import { Skeleton } from './Skeleton';
 
 interface ListPlaceholderProps {
   status: Exclude<ListenerStatus, 'live'>;

@@ -10,15 +10,15 @@ import { LocationEmptyState } from './LocationEmptyState';
 import { PeopleSection } from './PeopleSection';
 import { VisibilityIntro } from './VisibilityIntro';
 
-interface RouteSectionProps {
+interface NearbySectionProps {
   session: Session;
   location: TrailLocation;
   section: 'people' | 'board';
 }
 
 /** The sections that need a position on a shared route. */
-export function RouteSection({ session, location, section }: RouteSectionProps) {
-  const { t } = useTranslation(['trail', 'connections']);
+export function NearbySection({ session, location, section }: NearbySectionProps) {
+  const { t } = useTranslation(['trail', 'connections', 'journal', 'common']);
   const navigation = useNavigation();
   const { hasSeenIntro } = useStore(trailFlags.getStore(session));
   const { visibleOnTrail } = useStore(session.userStore);
@@ -26,11 +26,11 @@ export function RouteSection({ session, location, section }: RouteSectionProps) 
   function getNextStep(unavailable: UnavailableLocation): ButtonProps {
     if ('walk' in unavailable) {
       const openWalk = () => navigation.navigate('ActiveWalk', { walkId: unavailable.walk.id });
-      return { label: t('location.openWalk'), icon: 'walk', onPress: openWalk };
+      return { label: t('journal:openWalk'), icon: 'walk', onPress: openWalk };
     }
     if (unavailable.status === 'noWalk') {
       const openRoutes = () => navigation.navigate('Tabs', { screen: 'Routes' });
-      return { label: t('location.chooseRoute'), icon: 'trail-sign', onPress: openRoutes };
+      return { label: t('common:chooseRoute'), icon: 'trail-sign', onPress: openRoutes };
     }
     const openMyCode = () => navigation.navigate('Connect', { section: 'myCode' });
     return { label: t('connections:connect.myCode'), icon: 'qr-code', onPress: openMyCode };

@@ -23,7 +23,7 @@ const SECTIONS = [
 ] as const;
 
 /** States what a follow link shows and what it does not. */
-export function VisibilityCard() {
+export function FollowerAccessCard() {
   const { t } = useTranslation('followers');
   return (
     <Card>

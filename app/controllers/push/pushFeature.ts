@@ -1,7 +1,7 @@
 import type { Feature } from '../runtime/Runtime';
 import { removePushToken, watchPushRegistration } from './pushRegistration';
 
-export const followersFeature: Feature = {
+export const pushFeature: Feature = {
   startRuntime: watchPushRegistration,
   prepareSignOut: removePushToken,
 };

@@ -5,7 +5,7 @@ import {
 } from '@vieira/core';
 import { getLanguage } from '../runtime/language';
 import type { Runtime } from '../runtime/Runtime';
-import { completeSignIn } from '../session/sessionLifecycle';
+import { completeSignIn } from './sessionLifecycle';
 
 export async function requestSignInCode(runtime: Runtime, email: string): Promise<void> {
   const request = { email, language: getLanguage(runtime) };

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import type { Session } from '../../controllers/session/Session';
+import type { Session } from '../controllers/session/Session';
 import {
   watchWithStatus,
   type ListenerEvents,
   type ListenerStatus,
-} from '../../controllers/trail/watchWithStatus';
-import { useIsOnline } from '../useRuntime';
-import { useSession } from '../useSession';
+} from '../controllers/sync/watchWithStatus';
+import { useIsOnline } from './useRuntime';
+import { useSession } from './useSession';
 
 export interface Listener {
   status: ListenerStatus;

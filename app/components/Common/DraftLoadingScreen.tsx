@@ -1,4 +1,6 @@
-import { Screen, ScreenHeader, ScreenScroll, Skeleton } from '../Common';
+import { Screen, ScreenScroll } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+import { Skeleton } from './Skeleton';
 
 /** Shown while an editor reads its draft from storage. */
 export function DraftLoadingScreen({ title }: { title: string }) {

@@ -1,5 +1,5 @@
 import type * as z from 'zod';
-import type { SyncOperation } from '../sync/syncOperation';
+import type { SyncOperation } from './syncOperation';
 
 export type QueuedOperations = ReadonlyMap<string, SyncOperation>;
 

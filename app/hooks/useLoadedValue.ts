@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { runInBackground } from '../../controllers/runtime/toasts';
-import { useRuntime } from '../useRuntime';
+import { runInBackground } from '../controllers/runtime/toasts';
+import { useRuntime } from './useRuntime';
 
 /** Calls `loadValue` once on mount. Returns null until it resolves; a failure is shown as a toast. */
 export function useLoadedValue<Value extends object>(

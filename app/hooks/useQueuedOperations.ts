@@ -1,5 +1,5 @@
-import type { QueuedOperations } from '../../controllers/trail/queuedItems';
-import { useSessionStore } from '../useSession';
+import type { QueuedOperations } from '../controllers/sync/queuedItems';
+import { useSessionStore } from './useSession';
 
 const NO_OPERATIONS: QueuedOperations = new Map();
 

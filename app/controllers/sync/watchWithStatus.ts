@@ -1,6 +1,6 @@
 import { SECOND_MS, type AppError, type FailureKind } from '@vieira/core';
 import type { Runtime } from '../runtime/Runtime';
-import { watchWhileConnected } from '../sync/watchWhileConnected';
+import { watchWhileConnected } from './watchWhileConnected';
 
 /** With a weak signal a listener neither delivers nor fails, so silence is reported as a timeout. */
 const FIRST_DATA_TIMEOUT_MS = 15 * SECOND_MS;

@@ -1,17 +1,13 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { DAY_MS, getFormatter, getLocalDate, type Walk } from '@vieira/core';
-import { UNREADABLE_PHOTO } from '../../../test/fakes/createFakePhotoServices';
-import { createTestServices, type TestServices } from '../../../test/utils/createTestServices';
-import { flushPromises } from '../../../test/utils/flushPromises';
-import {
-  addLibraryPhoto,
-  buildPhotos,
-  restorePhotoRecords,
-} from '../../../test/utils/photoFixtures';
-import { renderWithProviders } from '../../../test/utils/renderWithProviders';
-import { addWalk, startSession } from '../../../test/utils/startRuntime';
-import { saveStamp } from '../../controllers/photos/stamps';
-import type { Session } from '../../controllers/session/Session';
+import { UNREADABLE_PHOTO } from '../../test/fakes/createFakePhotoServices';
+import { createTestServices, type TestServices } from '../../test/utils/createTestServices';
+import { flushPromises } from '../../test/utils/flushPromises';
+import { addLibraryPhoto, buildPhotos, restorePhotoRecords } from '../../test/utils/photoFixtures';
+import { renderWithProviders } from '../../test/utils/renderWithProviders';
+import { addWalk, startSession } from '../../test/utils/startRuntime';
+import { saveStamp } from '../controllers/photos/stamps';
+import type { Session } from '../controllers/session/Session';
 
 let services: TestServices;
 let session: Session;

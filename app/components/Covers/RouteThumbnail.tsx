@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/theme';
-import { RouteCover } from '../Covers/RouteCover';
+import { RouteCover } from './RouteCover';
 
 export function RouteThumbnail({ routeId, size = 44 }: { routeId: string; size?: number }) {
   return (

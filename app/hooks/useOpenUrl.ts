@@ -1,5 +1,5 @@
-import { useAsyncAction } from '../useAsyncAction';
-import { useServices } from '../useRuntime';
+import { useAsyncAction } from './useAsyncAction';
+import { useServices } from './useRuntime';
 
 /** Returns a function that opens a URL in another app and shows a failure as a toast. */
 export function useOpenUrl(): (url: string) => void {
