@@ -5,6 +5,7 @@ import type { Session } from '../session/Session';
 import { deleteOrphanedFiles } from './localMedia';
 import { repairUploadQueue, watchMediaRecords } from './reconcileMedia';
 import { recoverPickedPhotos } from './recoverPickedPhotos';
+import { deleteReplacedStamps } from './stamps';
 import { eraseRemoteMedia, uploadMediaOperation } from './uploadMedia';
 
 /** A location task can start the app while the camera is still writing to the picker's cache. */
@@ -12,6 +13,7 @@ const PICKER_CACHE_RETENTION_MS = DAY_MS;
 
 async function finishInterruptedWork(session: Session): Promise<void> {
   const { clock, photoPicker } = session.services;
+  await deleteReplacedStamps(session);
   await deleteOrphanedFiles(session);
   for (const collection of MEDIA_COLLECTIONS) await repairUploadQueue(session, collection);
   await recoverPickedPhotos(session);

@@ -6,6 +6,7 @@ import {
   type StampDetails,
   type Walk,
 } from '@vieira/core';
+import { groupBy, sortBy } from 'es-toolkit';
 import { findRoute } from '../session/findRoute';
 import type { Session } from '../session/Session';
 import { importMedia } from './importMedia';
@@ -48,4 +49,12 @@ export async function saveStamp(
     stamps.createRecord({ id, walkId, photoUrl: null, createdAt, ...details }),
   );
   if (replacedStamp) await stamps.deleteRecords([replacedStamp.id]);
+}
+
+/** Completes each replacement that ended before its deletion. Both stamps share `createdAt`. */
+export function deleteReplacedStamps({ records }: Session): Promise<void> {
+  const stamps = sortBy(records.stamps.listRecords(), ['updatedAt']);
+  const groups = groupBy(stamps, ({ walkId, createdAt }) => `${walkId}/${createdAt}`);
+  const replacedStamps = Object.values(groups).flatMap((versions) => versions.slice(0, -1));
+  return records.stamps.deleteRecords(replacedStamps.map(({ id }) => id));
 }
