@@ -1,10 +1,8 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import { GRADIENTS, LIGHT_COLORS } from '@vieira/core';
+import { GRADIENTS, LIGHT_COLORS, SCALLOP_PATH, SCALLOP_SIZE } from '@vieira/core';
 import sharp from 'sharp';
-
-import { SCALLOP_PATH, SCALLOP_SIZE } from '@vieira/core';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../app/assets');
 const GRADIENT_FILL = 'url(#primary)';

@@ -1,6 +1,5 @@
 import { parseArgs } from 'node:util';
-
-import { exportPhoneBundles } from './exportPhoneBundles';
+import { exportPhoneBundles } from './phoneBuild/exportPhoneBundles';
 import { findBundleErrors } from './phoneBuild/findBundleErrors';
 import { findNativeConfigErrors } from './phoneBuild/findNativeConfigErrors';
 

@@ -4,12 +4,9 @@ import { createTestServices } from '../../test/utils/createTestServices';
 import { createRouteWithHostels, getFrancesRoute } from '../../test/utils/francesRoute';
 import { createWalkLeg, generateFixes } from '../../test/utils/generateFixes';
 import { renderWithProviders } from '../../test/utils/renderWithProviders';
+import { pressButton } from '../../test/utils/screenActions';
 import { addWalk, startSession } from '../../test/utils/startRuntime';
 import { startWalker } from '../../test/utils/startWalker';
-
-function pressButton(name: string | RegExp): Promise<void> {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 async function renderRecording(distanceKm: number, route = getFrancesRoute()) {
   const services = createTestServices();

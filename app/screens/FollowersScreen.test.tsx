@@ -3,7 +3,9 @@ import { AppError, issueFollowLinkCallable, type FollowLinkRequest } from '@viei
 import { buildEncouragement } from '../../dev/seed/buildEncouragement';
 import { createTestServices } from '../../test/utils/createTestServices';
 import { flushPromises } from '../../test/utils/flushPromises';
+import { buildIssuedInvite } from '../../test/utils/recordBuilders';
 import { renderWithProviders } from '../../test/utils/renderWithProviders';
+import { applyChange, pressButtonAndFlush } from '../../test/utils/screenActions';
 import { addWalk, startSession } from '../../test/utils/startRuntime';
 import { issueFollowLink } from '../controllers/followers/invites';
 
@@ -15,14 +17,7 @@ async function startPhone() {
   const { walk } = await addWalk(session);
   const handleRequest = jest.fn((request: FollowLinkRequest) => ({
     url: LINK_URL,
-    invite: {
-      ...request,
-      ownerId: session.userId,
-      status: 'active' as const,
-      createdAt: 1,
-      updatedAt: 1,
-      lastOpenedAt: null,
-    },
+    invite: buildIssuedInvite(session.userId, request),
   }));
   services.functionClient.setHandler(issueFollowLinkCallable, handleRequest);
   return {
@@ -38,26 +33,14 @@ async function startPhone() {
       ),
     renderFollowers: () => renderWithProviders(session.runtime, 'Followers', { walkId: walk.id }),
     setOnline: (isOnline: boolean) =>
-      runUpdate(() => session.runtime.deviceStore.setState({ isOnline })),
+      applyChange(() => session.runtime.deviceStore.setState({ isOnline })),
   };
 }
 
-async function runUpdate(update: () => unknown): Promise<void> {
-  await act(async () => {
-    await update();
-    await flushPromises();
-  });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-  await act(flushPromises);
-}
-
 async function submitInviteForm(label: string): Promise<void> {
-  await pressButton('Invite someone');
+  await pressButtonAndFlush('Invite someone');
   await fireEventAsync.changeText(screen.getByLabelText('Who is it for?'), label);
-  await pressButton('Create link');
+  await pressButtonAndFlush('Create link');
 }
 
 describe('invites', () => {
@@ -65,7 +48,7 @@ describe('invites', () => {
     const { services, renderFollowers } = await startPhone();
     await renderFollowers();
     await submitInviteForm('Mum');
-    await pressButton('Share link');
+    await pressButtonAndFlush('Share link');
     expect(services.sharing.sharedTexts).toEqual([expect.stringContaining(LINK_URL)]);
   });
 
@@ -91,7 +74,7 @@ describe('invites', () => {
       walkId: walk.id,
       section: 'messages',
     });
-    await pressButton('Turn on notifications');
+    await pressButtonAndFlush('Turn on notifications');
     expect(await services.push.getPermission()).toBe('granted');
   });
 
@@ -104,7 +87,7 @@ describe('invites', () => {
     await submitInviteForm('Mum');
     expect(screen.getByText(/That took too long/)).toBeOnTheScreen();
 
-    await pressButton('Create link');
+    await pressButtonAndFlush('Create link');
 
     expect(handleRequest.mock.calls[1]).toEqual(handleRequest.mock.calls[0]);
   });
@@ -113,7 +96,7 @@ describe('invites', () => {
     const { renderFollowers, setOnline } = await startPhone();
     await renderFollowers();
     await setOnline(false);
-    await pressButton('Invite someone');
+    await pressButtonAndFlush('Invite someone');
     expect(screen.getByRole('button', { name: 'Create link' })).toBeDisabled();
   });
 
@@ -121,9 +104,9 @@ describe('invites', () => {
     const { addInvite, renderFollowers } = await startPhone();
     await addInvite();
     await renderFollowers();
-    await pressButton(/Mum/);
-    await pressButton(/Get a new link/);
-    await pressButton('Replace link');
+    await pressButtonAndFlush(/Mum/);
+    await pressButtonAndFlush(/Get a new link/);
+    await pressButtonAndFlush('Replace link');
     expect(screen.getByText(LINK_URL)).toBeOnTheScreen();
   });
 
@@ -132,9 +115,9 @@ describe('invites', () => {
     await addInvite();
     await renderFollowers();
     await setOnline(false);
-    await pressButton(/Mum/);
-    await pressButton(/Stop this person/);
-    await pressButton('Revoke link');
+    await pressButtonAndFlush(/Mum/);
+    await pressButtonAndFlush(/Stop this person/);
+    await pressButtonAndFlush('Revoke link');
     expect(screen.getByText('Revocation pending')).toBeOnTheScreen();
 
     await setOnline(true);
@@ -148,7 +131,7 @@ describe('invites', () => {
     services.device.setForeground(true);
     await addInvite();
     await renderFollowers();
-    await pressButton('Open settings');
+    await pressButtonAndFlush('Open settings');
     expect(services.device.openedUrls).toEqual(['app-settings:']);
   });
 });
@@ -162,13 +145,13 @@ describe('a notification tapped at a cold start', () => {
   }
 
   it('highlights the message once it arrives', async () => {
-    await runUpdate((await launchFromTap()).receiveMessage);
+    await applyChange((await launchFromTap()).receiveMessage);
     expect(await screen.findByTestId('highlighted-encouragement')).toHaveTextContent(/So proud/);
   });
 
   it('marks the message as read', async () => {
     const { session, receiveMessage } = await launchFromTap();
-    await runUpdate(receiveMessage);
+    await applyChange(receiveMessage);
     await act(flushPromises);
     expect(session.records.encouragements.getRecord('message')?.readAt).toEqual(expect.any(Number));
   });
@@ -179,9 +162,9 @@ describe('a notification tapped at a cold start', () => {
   });
 
   it('shows the empty state after the message is deleted', async () => {
-    await runUpdate((await launchFromTap()).receiveMessage);
-    await pressButton('Delete message from Mum');
-    await pressButton('Delete');
+    await applyChange((await launchFromTap()).receiveMessage);
+    await pressButtonAndFlush('Delete message from Mum');
+    await pressButtonAndFlush('Delete');
     expect(screen.getByText('No messages yet')).toBeOnTheScreen();
   });
 });

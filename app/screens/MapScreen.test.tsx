@@ -1,16 +1,15 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { buildCustomRoute, getDefaultSection, type Coordinates } from '@vieira/core';
+import { MADRID, SARRIA } from '../../dev/landmarks';
 import { createTestServices } from '../../test/utils/createTestServices';
 import { createDrawnRoute, getCatalogStage } from '../../test/utils/guideFixtures';
 import { renderWithProviders } from '../../test/utils/renderWithProviders';
+import { pressButton } from '../../test/utils/screenActions';
 import { addWalk, startRuntime, startSession } from '../../test/utils/startRuntime';
 import { startWalker } from '../../test/utils/startWalker';
 import { addPlace } from '../controllers/map/places';
 import { queueRegion } from '../controllers/offlineMaps/regions';
 import { planWalk, startRecording } from '../controllers/walk/walkLifecycle';
-
-const SARRIA: Coordinates = [-7.414, 42.777];
-const MADRID: Coordinates = [-3.704, 40.417];
 
 /** The Francés with one fountain and no hostels, whatever content the catalog was built from. */
 function createMapServices() {
@@ -47,9 +46,6 @@ async function openMapDuringWalk(params?: { placeId: string }) {
   await renderWithProviders(session.runtime, 'Tabs', { screen: 'Map', params });
   return { services, places: session.records.places };
 }
-
-const pressButton = (name: string | RegExp) =>
-  userEvent.press(screen.getByRole('button', { name }));
 
 function longPressMap(coordinates: Coordinates): void {
   fireEvent(screen.getByTestId('map'), 'longPress', coordinates);

@@ -2,6 +2,7 @@ import { fireEventAsync, screen, userEvent } from '@testing-library/react-native
 import { AppError } from '@vieira/core';
 import { createTestServices, type TestServices } from '../../test/utils/createTestServices';
 import { renderWithProviders } from '../../test/utils/renderWithProviders';
+import { pressButton } from '../../test/utils/screenActions';
 import { addWalk, startSession } from '../../test/utils/startRuntime';
 import { startFrancesWalk } from '../../test/utils/walkFixtures';
 import type { Session } from '../controllers/session/Session';
@@ -16,8 +17,6 @@ beforeEach(async () => {
 });
 
 const openProfile = () => renderWithProviders(session.runtime, 'Tabs', { screen: 'Profile' });
-const pressButton = (name: string | RegExp) =>
-  userEvent.press(screen.getByRole('button', { name }));
 const getServerUser = () => services.userBackend.getUser(session.userId);
 
 async function submitDisplayName(displayName: string): Promise<void> {

@@ -11,12 +11,10 @@ import {
   createSavedRoute,
 } from '../../test/utils/customRouteFixtures';
 import { renderWithProviders } from '../../test/utils/renderWithProviders';
+import { pressButton } from '../../test/utils/screenActions';
 import { startRuntime, startSession } from '../../test/utils/startRuntime';
 
 let services: TestServices;
-
-const pressButton = (name: string | RegExp) =>
-  userEvent.press(screen.getByRole('button', { name }));
 
 async function pressMap(...eastKms: number[]): Promise<void> {
   for (const eastKm of eastKms) {

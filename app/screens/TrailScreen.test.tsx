@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import {
   AppError,
   CONNECT_TOKEN_LIFETIME_MS,
@@ -12,24 +12,15 @@ import {
 } from '@vieira/core';
 import { noop, range } from 'es-toolkit';
 import { buildSeedPost, buildSeedPresence } from '../../dev/seed/seedTrail';
-import { flushPromises } from '../../test/utils/flushPromises';
 import { renderWithProviders } from '../../test/utils/renderWithProviders';
+import { applyChange, pressButton } from '../../test/utils/screenActions';
 import { GIULIA, startConnectedSession } from '../../test/utils/startConnectedSession';
 import { addWalk } from '../../test/utils/startRuntime';
 import { chooseTrailVisibility } from '../controllers/trail/trailVisibility';
 
 const TOKEN = 'a'.repeat(43);
 
-const pressButton = (name: string | RegExp) =>
-  userEvent.press(screen.getByRole('button', { name }));
 const selectTab = (name: RegExp) => userEvent.press(screen.getByRole('tab', { name }));
-
-function applyChange(change: () => unknown): Promise<void> {
-  return act(async () => {
-    await change();
-    await flushPromises();
-  });
-}
 
 /** Opens the Trail at km 100, with Giulia and her post 2 km ahead. */
 async function openTrail() {

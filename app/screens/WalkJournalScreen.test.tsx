@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { MAX_ENTRY_LENGTH, type WalkJournal } from '@vieira/core';
+import { CAPTURED_VIEW_URI } from '../../test/fakes/createFakeSharing';
 import { createTestServices } from '../../test/utils/createTestServices';
 import {
   createEncouragement,
@@ -9,8 +10,8 @@ import {
   createStageLog,
   createWalk,
 } from '../../test/utils/journalFixtures';
-import { CAPTURED_VIEW_URI } from '../../test/fakes/createFakeSharing';
 import { renderWithProviders } from '../../test/utils/renderWithProviders';
+import { pressButton } from '../../test/utils/screenActions';
 import { startSession } from '../../test/utils/startRuntime';
 import type { StackParamList } from '../navigation/types';
 
@@ -22,8 +23,6 @@ const shortJournal = createJournal({
 
 const convertToRemote = (records: readonly { id: string }[]) =>
   records.map((data) => ({ id: data.id, data, syncedAt: 1 }));
-const pressButton = (name: string | RegExp) =>
-  userEvent.press(screen.getByRole('button', { name }));
 
 async function openJournal(journal: WalkJournal, params?: Partial<StackParamList['WalkJournal']>) {
   const services = createTestServices();

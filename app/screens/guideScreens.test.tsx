@@ -4,6 +4,7 @@ import { getCoordinates, getPointAtKm, HOUR_MS } from '@vieira/core';
 import { createTestServices, type TestServices } from '../../test/utils/createTestServices';
 import { createDrawnRoute, getCatalogStage, serveForecasts } from '../../test/utils/guideFixtures';
 import { renderWithProviders } from '../../test/utils/renderWithProviders';
+import { pressButton } from '../../test/utils/screenActions';
 import { startRuntime, startSession } from '../../test/utils/startRuntime';
 import type { StackParamList } from '../navigation/types';
 
@@ -19,9 +20,6 @@ async function openScreen<Name extends keyof StackParamList>(
 ) {
   await renderWithProviders(await startRuntime(services), name, params);
 }
-
-const pressButton = (name: string | RegExp) =>
-  userEvent.press(screen.getByRole('button', { name }));
 
 describe('Routes', () => {
   it('lists the catalog without parsing geometry', async () => {

@@ -5,6 +5,7 @@ import { createTestServices, type TestServices } from '../../test/utils/createTe
 import { flushPromises } from '../../test/utils/flushPromises';
 import { addLibraryPhoto, buildPhotos, restorePhotoRecords } from '../../test/utils/photoFixtures';
 import { renderWithProviders } from '../../test/utils/renderWithProviders';
+import { pressButtonAndFlush } from '../../test/utils/screenActions';
 import { addWalk, startSession } from '../../test/utils/startRuntime';
 import { saveStamp } from '../controllers/photos/stamps';
 import type { Session } from '../controllers/session/Session';
@@ -24,18 +25,13 @@ async function openSection(section: 'photos' | 'stamps'): Promise<void> {
   await act(flushPromises);
 }
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(screen.getByRole('button', { name }));
-  await act(flushPromises);
-}
-
 describe('photo grid', () => {
   const listThumbnails = () => screen.queryAllByLabelText(/^Photo, /);
 
   async function pickFrom(source: RegExp): Promise<void> {
     await openSection('photos');
-    await pressButton('Add photos');
-    await pressButton(source);
+    await pressButtonAndFlush('Add photos');
+    await pressButtonAndFlush(source);
   }
 
   it('mounts only the visible rows of 5,000 photos and loads only their thumbnails', async () => {
@@ -64,7 +60,7 @@ describe('photo grid', () => {
   it('offers the settings when camera permission is denied', async () => {
     services.photoPicker.refusalReason = 'cameraDenied';
     await pickFrom(/Take a photo/);
-    await pressButton('Open settings');
+    await pressButtonAndFlush('Open settings');
     expect(services.device.openedUrls).toEqual(['app-settings:']);
   });
 
@@ -79,7 +75,7 @@ describe('photo grid', () => {
     await pickFrom(/Take a photo/);
     services.fileStore.isDiskFull = false;
     services.photoPicker.selectedPhotos = [];
-    await pressButton('Try again');
+    await pressButtonAndFlush('Try again');
     expect(listThumbnails()).toHaveLength(1);
   });
 
@@ -87,17 +83,17 @@ describe('photo grid', () => {
     services.mediaStore.uploadFailure = 'denied';
     await pickFrom(/Choose from library/);
     services.mediaStore.uploadFailure = null;
-    await pressButton('Try again');
+    await pressButtonAndFlush('Try again');
     expect(services.mediaStore.filesByUrl.size).toBe(2);
   });
 
   it('deletes only the selected photos', async () => {
     await restorePhotoRecords(session, buildPhotos(walk, 3));
     await openSection('photos');
-    await pressButton('Select');
+    await pressButtonAndFlush('Select');
     for (const photo of screen.getAllByRole('checkbox').slice(0, 2)) await userEvent.press(photo);
-    await pressButton('Delete (2)');
-    await pressButton('Delete 2 photos');
+    await pressButtonAndFlush('Delete (2)');
+    await pressButtonAndFlush('Delete 2 photos');
     expect(session.records.photos.listRecords()).toMatchObject([{ id: 'photo-0' }]);
   });
 });
@@ -107,7 +103,7 @@ describe('photo viewer', () => {
     const photoId = await addLibraryPhoto(session, walk.id);
     const shareFile = jest.spyOn(services.sharing, 'shareFile');
     await renderWithProviders(session.runtime, 'PhotoViewer', { photoId });
-    await pressButton('Share');
+    await pressButtonAndFlush('Share');
     expect(shareFile).toHaveBeenCalledWith(expect.stringMatching(/\.image\.jpg$/), 'image/jpeg');
   });
 
@@ -121,8 +117,8 @@ describe('photo viewer', () => {
   it('moves to the next photo after a deletion', async () => {
     await restorePhotoRecords(session, buildPhotos(walk, 3, 3));
     await renderWithProviders(session.runtime, 'PhotoViewer', { photoId: 'photo-1' });
-    await pressButton('Delete');
-    await pressButton('Delete photo');
+    await pressButtonAndFlush('Delete');
+    await pressButtonAndFlush('Delete photo');
     expect(screen.getByText('Day 1')).toBeOnTheScreen();
   });
 });
@@ -130,14 +126,14 @@ describe('photo viewer', () => {
 describe('stamps', () => {
   async function openNewStamp(): Promise<void> {
     await openSection('stamps');
-    await pressButton('Add stamp');
+    await pressButtonAndFlush('Add stamp');
   }
 
   async function openSavedStamp(): Promise<void> {
     const details = { place: 'Sarria', date: getLocalDate(services.clock.getTime()) };
     await saveStamp(session, { walkId: walk.id, details, photoUri: 'stamp.jpg' });
     await openSection('stamps');
-    await pressButton(/^Stamp from Sarria/);
+    await pressButtonAndFlush(/^Stamp from Sarria/);
   }
 
   it('prefills the place where the walker is', async () => {
@@ -147,21 +143,21 @@ describe('stamps', () => {
 
   it("counts a new stamp towards today's two", async () => {
     await openNewStamp();
-    await pressButton('Camera');
-    await pressButton('Save stamp');
+    await pressButtonAndFlush('Camera');
+    await pressButtonAndFlush('Save stamp');
     expect(screen.getByText('1 of 2 stamps today')).toBeOnTheScreen();
   });
 
   it('requires a photograph', async () => {
     await openNewStamp();
-    await pressButton('Save stamp');
+    await pressButtonAndFlush('Save stamp');
     expect(screen.getByText('Add a photo of the stamp first.')).toBeOnTheScreen();
   });
 
   it('asks before discarding a photograph', async () => {
     await openNewStamp();
-    await pressButton('Camera');
-    await pressButton('Close');
+    await pressButtonAndFlush('Camera');
+    await pressButtonAndFlush('Close');
     expect(screen.getByText('Close without saving?')).toBeOnTheScreen();
   });
 
@@ -170,14 +166,14 @@ describe('stamps', () => {
     await openSavedStamp();
     await userEvent.paste(screen.getByLabelText('Place'), 'Casa Morgade');
     await userEvent.press(screen.getByLabelText(getFormatter('en').formatDate(date, 'long')));
-    await pressButton('Save stamp');
+    await pressButtonAndFlush('Save stamp');
     expect(session.records.stamps.listRecords()).toMatchObject([{ place: 'Casa Morgade', date }]);
   });
 
   it('deletes a stamp', async () => {
     await openSavedStamp();
-    await pressButton('Delete');
-    await pressButton('Delete stamp');
+    await pressButtonAndFlush('Delete');
+    await pressButtonAndFlush('Delete stamp');
     expect(screen.getByText('Your first stamp')).toBeOnTheScreen();
   });
 });

@@ -8,6 +8,7 @@ import type {
   TrackingNotification,
 } from '../../app/services/location/LocationService';
 import type { KeyValueStorage } from '../../app/services/storage/KeyValueStorage';
+import { SARRIA } from '../landmarks';
 import type { FakeClock } from './createFakeClock';
 import {
   FIX_ACCURACY_M,
@@ -17,7 +18,6 @@ import {
 } from './generateLineFixes';
 
 const STORAGE_KEY = 'fakes/location';
-const SARRIA: Coordinates = [-7.4143, 42.7776];
 /** Twenty minutes of generated fixes. */
 const DEFAULT_BATCH_SIZE = 240;
 

@@ -2,7 +2,6 @@ import type { PushPayload, PushToken } from '@vieira/core';
 import type { FunctionClient } from '../../app/services/functionClient/FunctionClient';
 import type { PushPermission, PushService } from '../../app/services/push/PushService';
 import type { KeyValueStorage } from '../../app/services/storage/KeyValueStorage';
-import { createFakeStorage } from './createFakeStorage';
 import { listRecordedPushesCallable, type RecordedPush } from './recordedPush';
 
 const PERMISSION_KEY = 'fakePush/permission';
@@ -18,10 +17,8 @@ interface FakePushService extends PushService {
   rotateToken: () => Promise<void>;
 }
 
-/** With the app's `storage`, the permission and the token survive a reload. */
-export function createFakePushService({
-  storage = createFakeStorage(),
-}: { storage?: KeyValueStorage } = {}): FakePushService {
+/** The permission and the token are kept in `storage`, so they survive a reload. */
+export function createFakePushService({ storage }: { storage: KeyValueStorage }): FakePushService {
   const tokenListeners = new Set<() => void>();
   const tapListeners = new Set<(payload: PushPayload) => void>();
   let pendingTap: PushPayload | null = null;

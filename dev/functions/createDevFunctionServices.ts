@@ -1,4 +1,5 @@
 import { catalog } from '@vieira/catalog';
+import * as z from 'zod';
 import { getEnvironmentSetting, type SettingName } from '../../functions/src/common/settings';
 import type { FunctionServices } from '../../functions/src/FunctionServices';
 import { getFunctionsUrl } from '../addresses';
@@ -9,7 +10,7 @@ import { createFakeMailer } from './createFakeMailer';
 import { createFakePushSender } from './createFakePushSender';
 import { createFakeReceiptVerifier } from './createFakeReceiptVerifier';
 
-const PUBLIC_URL = getFunctionsUrl(process.env.DEV_PUBLIC_HOST);
+const PUBLIC_URL = getFunctionsUrl(z.string().optional().parse(process.env.DEV_PUBLIC_HOST));
 
 const SETTINGS: Partial<Record<SettingName, string>> = {
   MAP_TILE_URL: `${PUBLIC_URL}/mapTile/{z}/{x}/{y}`,

@@ -4,14 +4,13 @@ import type { Position } from 'geojson';
 import sharp from 'sharp';
 import { readWorldGeometry } from '../basemap/worldData';
 import type { Tile } from '../fakes/map/drawIllustrativeTerrain';
-import { interpolateLinear, sampleHeight } from '../fakes/map/terrainNoise';
+import { getTerrainColor } from '../fakes/map/getTerrainColor';
+import { sampleHeight } from '../fakes/map/terrainNoise';
 
 const TILE_SIZE = 1024;
 const CELL_COUNT = 320;
 const HILLS_PER_TILE = 6;
 const SHADE_STRENGTH = 1100;
-const LOWLAND_RGB = [200, 224, 178];
-const HIGHLAND_RGB = [235, 232, 203];
 /** Geometry is clamped to this many pixels beyond the tile. */
 const CLIP_MARGIN = TILE_SIZE;
 
@@ -30,10 +29,7 @@ function renderRelief({ x, y }: Tile): Uint8ClampedArray {
     const height = getHeight(column, row);
     const slope = (getHeight(column + 1, row + 1) - height) * SHADE_STRENGTH;
     const shade = Math.min(slope, slope / 2.5);
-    const tint = clamp((height - 0.25) * 1.6, 0, 1);
-    const color = LOWLAND_RGB.map(
-      (lowland, channel) => interpolateLinear(lowland, HIGHLAND_RGB[channel] ?? 0, tint) + shade,
-    );
+    const color = getTerrainColor(height).map((channel) => channel + shade);
     pixels.set(color, index * 3);
   }
   return pixels;

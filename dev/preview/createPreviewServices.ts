@@ -6,7 +6,7 @@ import { createBackendServices } from '../../app/services/createBackendServices'
 import { createExpoDeviceService } from '../../app/services/device/createExpoDeviceService';
 import type { Services } from '../../app/services/Services';
 import { createEmulatorClients } from '../createEmulatorClients';
-import { addUploadFailureControl } from '../fakes/createFakeMediaStore';
+import { addUploadFailureControl } from '../fakes/addUploadFailureControl';
 import { createSimulators } from '../fakes/createSimulators';
 import { createFakeOfflineMaps } from '../fakes/map/createFakeOfflineMaps';
 import { createMapLibreMapView } from '../fakes/map/createMapLibreMapView';

@@ -1,4 +1,3 @@
-import { catalog } from '@vieira/catalog';
 import {
   DAY_MS,
   encodeTrack,
@@ -11,6 +10,7 @@ import {
   type StageLog,
   type Walk,
 } from '@vieira/core';
+import { getCatalogRoute } from './getCatalogRoute';
 
 const SPEED_KM_PER_HOUR = 4.1;
 
@@ -74,9 +74,9 @@ export function buildDemoWalk({
   walkedStageCount = status === 'planned' ? 0 : 2,
   lastDayAt = Date.now() - DAY_MS,
 }: DemoWalkOptions): DemoWalk {
-  const route = catalog.getRoute(routeId);
-  const firstStage = route?.stages[firstStageOrder - 1];
-  if (!route || !firstStage) throw new Error(`Route "${routeId}" has no stage ${firstStageOrder}`);
+  const route = getCatalogRoute(routeId);
+  const firstStage = route.stages[firstStageOrder - 1];
+  if (!firstStage) throw new Error(`Route "${routeId}" has no stage ${firstStageOrder}`);
 
   const walkId = crypto.randomUUID();
   const stages = route.stages.slice(firstStageOrder - 1, firstStageOrder - 1 + walkedStageCount);

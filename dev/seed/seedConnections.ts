@@ -1,7 +1,6 @@
-import { MINUTE_MS, systemClock, type Connection, type Message, type Person } from '@vieira/core';
+import { MINUTE_MS, type Connection, type Message, type Person } from '@vieira/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import { createToken } from '../../functions/src/common/tokens';
-import type { AbuseReport } from '../../functions/src/connections/abuseReport';
 import {
   buildConnection,
   getConnectionReference,
@@ -10,7 +9,6 @@ import {
   buildTokenDocument,
   getTokenReference,
 } from '../../functions/src/connections/connectTokens';
-import { setUserBlocked } from '../../functions/src/connections/setUserBlocked';
 import type { AdminClients } from './seedRecords';
 
 interface SeedMessage {
@@ -53,33 +51,4 @@ export async function seedConnectToken(
 ): Promise<string> {
   await getTokenReference(firestore, token).set(buildTokenDocument(ownerId, createdAt));
   return token;
-}
-
-/** Both users must have a user document. Like a real block, it deletes their connection. */
-export async function seedBlock(
-  { firestore }: AdminClients,
-  ownerId: string,
-  blockedUserId: string,
-): Promise<void> {
-  const request = { userId: blockedUserId, isBlocked: true };
-  await setUserBlocked({ firestore, clock: systemClock }, ownerId, request);
-}
-
-export async function seedAbuseReport(
-  { firestore }: AdminClients,
-  reporterId: string,
-  reported: Person,
-): Promise<void> {
-  const report: AbuseReport = {
-    id: crypto.randomUUID(),
-    reporterId,
-    reportedUserId: reported.userId,
-    reportedName: reported.displayName,
-    postId: null,
-    reason: 'spam',
-    details: '',
-    evidence: [],
-    createdAt: Date.now(),
-  };
-  await firestore.collection('abuseReports').doc(report.id).set(report);
 }

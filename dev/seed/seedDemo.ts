@@ -10,13 +10,18 @@ import { seedAccount, seedWalk, type AdminClients } from './seedRecords';
 import { seedTrail } from './seedTrail';
 
 /** Returns a follow link to the walk. */
-async function seedWalkWithJournal(clients: AdminClients, demoWalk: DemoWalk): Promise<string> {
+async function seedWalkWithJournal(
+  clients: AdminClients,
+  demoWalk: DemoWalk,
+  photosPerDay: number,
+): Promise<string> {
   await seedWalk(clients, demoWalk);
-  await Promise.all(
-    [seedPhotos, seedStamps, seedJournal, seedPlaces].map((seedPart) =>
-      seedPart(clients, demoWalk),
-    ),
-  );
+  await Promise.all([
+    seedPhotos(clients, demoWalk, { photosPerDay }),
+    seedStamps(clients, demoWalk),
+    seedJournal(clients, demoWalk),
+    seedPlaces(clients, demoWalk),
+  ]);
   return seedFollowers(clients, demoWalk.walk);
 }
 
@@ -36,10 +41,11 @@ export async function seedDemo(clients: AdminClients): Promise<string> {
     walkedStageCount: Infinity,
     lastDayAt: Date.now() - 230 * DAY_MS,
   });
-  await seedWalkWithJournal(clients, finishedWalk);
+  // Different photo counts give the two walks different covers.
+  await seedWalkWithJournal(clients, finishedWalk, 3);
 
   const currentWalk = buildDemoWalk({ ownerId: account.userId });
   const { routeId, progress, startKm } = currentWalk.walk;
   await seedTrail(clients, account, { routeId, kmAlong: progress?.kmAlong ?? startKm });
-  return seedWalkWithJournal(clients, currentWalk);
+  return seedWalkWithJournal(clients, currentWalk, 4);
 }

@@ -6,8 +6,6 @@ import type { DemoWalk } from './buildDemoWalk';
 
 export type AdminClients = Pick<FunctionServices, 'auth' | 'firestore'>;
 
-export { TEST_PASSWORD };
-
 export interface TestAccount {
   userId: string;
   email: string;

@@ -1,4 +1,3 @@
-import { catalog } from '@vieira/catalog';
 import {
   buildPost,
   DAY_MS,
@@ -9,23 +8,17 @@ import {
   type BulletinPost,
   type Person,
   type Presence,
-  type Route,
 } from '@vieira/core';
 import { clamp } from 'es-toolkit';
 import { DEMO_CONNECT_TOKEN } from './demoConnectToken';
-import { seedAbuseReport, seedBlock, seedConnection, seedConnectToken } from './seedConnections';
-import { seedAccount, type AdminClients } from './seedRecords';
+import { getCatalogRoute } from './getCatalogRoute';
+import { seedConnection, seedConnectToken } from './seedConnections';
+import type { AdminClients } from './seedRecords';
 
 interface SeedPosition {
   routeId: string;
   kmAlong: number;
   ageMinutes?: number;
-}
-
-export function getCatalogRoute(routeId: string): Route {
-  const route = catalog.getRoute(routeId);
-  if (!route) throw new Error(`routeId "${routeId}" is not in the catalog`);
-  return route;
 }
 
 function resolvePosition({ routeId, kmAlong, ageMinutes = 0 }: SeedPosition) {
@@ -73,31 +66,6 @@ export async function seedPost(
   const post = buildSeedPost(...parameters);
   await firestore.collection('bulletinPosts').doc(post.id).set(post);
   return post;
-}
-
-/** Puts `person`, who has a user document, in every role of every Trail and connection collection. */
-export async function seedEveryTrailCollection(
-  clients: AdminClients,
-  person: Person,
-): Promise<void> {
-  const connectedUser = await seedAccount(clients, { displayName: 'Giulia' });
-  const blockedUser = await seedAccount(clients, { displayName: 'Rex' });
-  const position = { routeId: 'este', kmAlong: 10 };
-  await seedPresence(clients, person, position);
-  await seedPost(clients, person, { ...position, text: 'The fountain is dry.' });
-  await seedConnection(
-    clients,
-    [person, connectedUser],
-    [
-      { sender: person, text: 'Buen Camino!', ageMinutes: 2 },
-      { sender: connectedUser, text: 'Ultreia!', ageMinutes: 1 },
-    ],
-  );
-  await seedConnectToken(clients, person.userId);
-  await seedBlock(clients, person.userId, blockedUser.userId);
-  await seedBlock(clients, blockedUser.userId, person.userId);
-  await seedAbuseReport(clients, person.userId, blockedUser);
-  await seedAbuseReport(clients, blockedUser.userId, person);
 }
 
 const DEMO_POSTS = [

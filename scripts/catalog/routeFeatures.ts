@@ -11,7 +11,7 @@ const LEAP_YEAR = 2024;
 const URL_SCHEME_PATTERN = /^[a-z][a-z\d+-]*:/i;
 
 /** Returns `address` as an http or https URL, or null. An address without a scheme gets https. */
-export function normalizeWebAddress(address: string): string | null {
+function normalizeWebAddress(address: string): string | null {
   const trimmedAddress = address.trim();
   const hasScheme = URL_SCHEME_PATTERN.test(trimmedAddress);
   const url = hasScheme ? trimmedAddress : `https://${trimmedAddress}`;

@@ -1,4 +1,4 @@
-import type { PhoneBundle } from '../exportPhoneBundles';
+import type { PhoneBundle } from './exportPhoneBundles';
 
 const ENTRY_PATH = 'index.ts';
 const FORBIDDEN_SOURCE_PATTERN = /^(dev|test)\/|node_modules\/@?maplibre/;

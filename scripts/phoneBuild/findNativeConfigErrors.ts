@@ -1,12 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { LANGUAGES, languageSchema } from '@vieira/core';
 import { difference, partition } from 'es-toolkit';
 import * as z from 'zod';
-
 import englishTexts from '../../app/i18n/native/en.json';
-import { PROJECT_ROOT, runExpo } from '../runExpo';
+import { PROJECT_ROOT, runExpo } from './runExpo';
 
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',

@@ -2,15 +2,12 @@ import type { Page } from '@playwright/test';
 import { countCharacters } from '@vieira/core';
 import { sumBy } from 'es-toolkit';
 import { seedPhotos } from '../../dev/seed/seedPhotos';
-import { seedFollowedWalk, seedUnfollowedWalk, seedWalkPlace } from '../utils/followerFixtures';
+import { seedFollowedWalk, seedWalkPlace } from '../utils/followerFixtures';
+import { seedAccountWithWalk } from '../utils/seedAccountWithWalk';
 import { fillField, findText, pressButton, selectTab, waitUntilSynced } from './support/actions';
 import { expect, test } from './support/fixtures';
-import {
-  createInvite,
-  openFollowersScreen,
-  openWalkJournal,
-  submitEncouragement,
-} from './support/followers';
+import { createInvite, openFollowersScreen, submitEncouragement } from './support/followers';
+import { openWalkJournal } from './support/journal';
 import { deleteNewestPhoto, findPhotoThumbnails } from './support/photos';
 
 async function copyNewLink(app: Page, label: string): Promise<string> {
@@ -32,7 +29,7 @@ test('acceptance 4: a link shows km and stops until it is revoked', async ({
   openApp,
   page,
 }) => {
-  const { account, stageLogs } = await seedUnfollowedWalk(admin);
+  const { account, stageLogs } = await seedAccountWithWalk(admin);
   const app = await openApp(account);
 
   await page.goto(await copyNewLink(app, 'Mum'));
@@ -57,7 +54,7 @@ test('acceptance 5: tapping the notification opens the message in the journal', 
   openApp,
   page,
 }) => {
-  const { account } = await seedUnfollowedWalk(admin);
+  const { account } = await seedAccountWithWalk(admin);
   const app = await openApp(account);
   await page.goto(await copyNewLink(app, 'Mum'));
   const pushTokens = admin.firestore

@@ -5,7 +5,7 @@ import { buildDemoWalk } from '../../dev/seed/buildDemoWalk';
 import { seedAccount, seedWalk } from '../../dev/seed/seedRecords';
 import { fillField, findText, pressButton, selectTab, waitUntilSynced } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { openWalkByStatus, seedFullJournal } from './support/journal';
+import { openWalkJournal, seedFullJournal } from './support/journal';
 import {
   addStampInJournal,
   chooseLibraryPhotos,
@@ -64,7 +64,7 @@ test("the recap's figures equal the journal's, also after a photo is deleted", a
   const demoWalk = buildDemoWalk({ ownerId: account.userId });
   await seedWalk(admin, demoWalk);
   const page = await openApp(account);
-  await openWalkByStatus(page, 'On the way');
+  await openWalkJournal(page, /^On the way/);
   await writeEntry(page, 2);
   await addStampInJournal(page);
 
@@ -85,14 +85,14 @@ test('a fresh install restores the whole journal', async ({ admin, openApp }) =>
   const account = await seedAccount(admin);
   await seedFullJournal(admin, { ownerId: account.userId, walkedStageCount: 1 }, 1);
   const oldPhone = await openApp(account);
-  await openWalkByStatus(oldPhone, 'On the way');
+  await openWalkJournal(oldPhone, /^On the way/);
   await writeEntry(oldPhone, 1);
   await waitUntilSynced(oldPhone);
 
   const newPhone = await openApp(account);
   // Tall enough to mount every row.
   await newPhone.setViewportSize({ width: 390, height: 2400 });
-  await openWalkByStatus(newPhone, 'On the way');
+  await openWalkJournal(newPhone, /^On the way/);
 
   await expectTexts(newPhone, [
     ENTRY_TEXT,

@@ -1,8 +1,9 @@
-import { seedAccount, type AdminClients } from '../../dev/seed/seedRecords';
+import { seedAccount } from '../../dev/seed/seedRecords';
 import {
   findText,
   pressButton,
   selectTab,
+  setAirplaneMode,
   submitSignInForm,
   waitUntilSynced,
 } from './support/actions';
@@ -14,15 +15,10 @@ import {
   longPressMapCenter,
   pressPin,
   selectMapRoute,
-  setAirplaneMode,
   toggleFilters,
   waitUntilMapIdle,
 } from './support/map';
-
-async function listPlaceDocuments({ firestore }: AdminClients, ownerId: string) {
-  const { docs } = await firestore.collection('places').where('ownerId', '==', ownerId).get();
-  return docs.map((document) => document.data());
-}
+import { fetchRecords } from './support/records';
 
 test('acceptance 2: a downloaded region shows map tiles and the route line offline', async ({
   openApp,
@@ -69,7 +65,7 @@ test('a guest adds a place through sign-in, then deletes it offline', async ({
   await submitSignInForm(page, account);
   await pressButton(page, 'Save place');
   await expect
-    .poll(() => listPlaceDocuments(admin, account.userId))
+    .poll(() => fetchRecords(admin, 'places', account.userId))
     .toMatchObject([{ name: 'Chapel porch', type: 'shelter', walkId: null }]);
 
   await setAirplaneMode(page, true);
@@ -81,5 +77,5 @@ test('a guest adds a place through sign-in, then deletes it offline', async ({
 
   await setAirplaneMode(page, false);
   await waitUntilSynced(page);
-  expect(await listPlaceDocuments(admin, account.userId)).toMatchObject([{ deleted: true }]);
+  expect(await fetchRecords(admin, 'places', account.userId)).toMatchObject([{ deleted: true }]);
 });

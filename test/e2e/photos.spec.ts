@@ -1,11 +1,10 @@
 import { MEDIA_LIMITS } from '@vieira/core';
 import sharp from 'sharp';
-import { buildDemoWalk } from '../../dev/seed/buildDemoWalk';
 import { drawLandscape } from '../../dev/seed/drawLandscape';
-import { seedAccount, seedWalk } from '../../dev/seed/seedRecords';
+import { seedAccountWithWalk } from '../utils/seedAccountWithWalk';
 import { findText, pressButton, waitUntilSynced } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { findPhotoThumbnails, openJournalSection, pickFiles } from './support/photos';
+import { findPhotoThumbnails, openJournalSection, pickJpegFiles } from './support/photos';
 
 /** A portrait photo as a camera stores it: landscape pixels and an EXIF rotation. */
 function renderCameraJpeg(): Promise<Buffer> {
@@ -17,8 +16,7 @@ test('a photo is added, restored on a fresh install and deleted everywhere', asy
   admin,
   openApp,
 }) => {
-  const account = await seedAccount(admin);
-  await seedWalk(admin, buildDemoWalk({ ownerId: account.userId }));
+  const { account } = await seedAccountWithWalk(admin);
   const mediaFiles = admin.firestore
     .collection('mediaFiles')
     .where('ownerId', '==', account.userId);
@@ -26,7 +24,7 @@ test('a photo is added, restored on a fresh install and deleted everywhere', asy
   const firstPhone = await openApp(account);
   await openJournalSection(firstPhone, 'Photos');
   await pressButton(firstPhone, 'Add photos');
-  await pickFiles(firstPhone, /Choose from library/, [await renderCameraJpeg()]);
+  await pickJpegFiles(firstPhone, /Choose from library/, [await renderCameraJpeg()]);
   await expect(findPhotoThumbnails(firstPhone)).toHaveCount(1);
   await expect(findText(firstPhone, 'Photo added')).toBeVisible();
   await waitUntilSynced(firstPhone);

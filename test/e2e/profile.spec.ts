@@ -1,5 +1,4 @@
-import { buildDemoWalk } from '../../dev/seed/buildDemoWalk';
-import { seedAccount, seedWalk } from '../../dev/seed/seedRecords';
+import { seedAccountWithWalk } from '../utils/seedAccountWithWalk';
 import { fillField, findText, pressButton, selectTab } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -18,8 +17,7 @@ test('acceptance 10: switching to Italian changes the tab titles at once', async
 });
 
 test('deleting the account erases it from the server and the phone', async ({ openApp, admin }) => {
-  const account = await seedAccount(admin);
-  await seedWalk(admin, buildDemoWalk({ ownerId: account.userId }));
+  const { account } = await seedAccountWithWalk(admin);
   const page = await openApp(account);
   await selectTab(page, 'Profile');
   await pressButton(page, 'Delete account');

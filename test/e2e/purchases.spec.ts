@@ -1,7 +1,7 @@
 import { seedAccount } from '../../dev/seed/seedRecords';
 import { pressButton, submitSignInForm } from './support/actions';
+import { pressRouteCard } from './support/browsing';
 import { expect, test } from './support/fixtures';
-import { pressRouteCard } from './support/pressRouteCard';
 
 test('acceptance 9: Le Puy opens after a test purchase', async ({ openApp, admin }) => {
   const account = await seedAccount(admin);

@@ -1,6 +1,14 @@
 import { fetchMailedCode } from '../../dev/functions/createFakeMailer';
-import { seedAccount, TEST_PASSWORD } from '../../dev/seed/seedRecords';
-import { fillField, findText, pressButton, selectTab, submitSignInForm } from './support/actions';
+import { seedAccount } from '../../dev/seed/seedRecords';
+import { TEST_PASSWORD } from '../../dev/testLogins';
+import {
+  fillField,
+  findText,
+  pressButton,
+  requestCode,
+  selectTab,
+  submitSignInForm,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('a new account is stored with the Trail visibility off', async ({ openApp, admin }) => {
@@ -35,12 +43,7 @@ test('a wrong password keeps the guest state', async ({ openApp, admin }) => {
 test('an emailed code creates an account under the chosen name', async ({ openApp, admin }) => {
   const email = `${crypto.randomUUID()}@example.com`;
   const page = await openApp();
-  await selectTab(page, 'Profile');
-  await pressButton(page, 'Sign in');
-  await pressButton(page, 'Email me a code');
-  await fillField(page, 'Email', email);
-  await pressButton(page, 'Send code');
-  await expect(findText(page, 'We sent a code')).toBeVisible();
+  await requestCode(page, email);
   await fillField(page, 'Six-digit code', await fetchMailedCode(admin.firestore, email));
   await pressButton(page, 'Sign in');
   await fillField(page, 'Your name', 'Giulia');

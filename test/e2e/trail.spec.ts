@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@vieira/core';
 import { seedAccount } from '../../dev/seed/seedRecords';
 import { seedPost } from '../../dev/seed/seedTrail';
-import { clearRouteSection, seedWalker } from '../../dev/seed/seedWalker';
+import { clearRouteSection, seedTrailWalker } from '../utils/trailFixtures';
 import {
   fillField,
   findText,
@@ -55,7 +55,7 @@ test('acceptance 7: a post is visible at 47 hours and gone after 48', async ({
   await clearRouteSection(admin, routeId, { minKm: 275, maxKm: 325 });
   const author = await seedAccount(admin, { displayName: 'Bruno' });
   const post = await seedPost(admin, author, { routeId, kmAlong: 302, text, ageMinutes: 47 * 60 });
-  const page = await openApp(await seedWalker(admin, { routeId, kmAlong: 300 }));
+  const page = await openApp(await seedTrailWalker(admin, { routeId, kmAlong: 300 }));
 
   await openTrailSection(page, 'Board');
   await expect(findText(page, text)).toBeVisible();
@@ -72,7 +72,7 @@ test('acceptance 8: a post at km 100 is seen from km 120 but not from km 130', a
   const text = 'The bakery opens at six.';
   await clearRouteSection(admin, routeId, { minKm: 75, maxKm: 155 });
   async function openBoardAt(kmAlong: number) {
-    const page = await openApp(await seedWalker(admin, { routeId, kmAlong }));
+    const page = await openApp(await seedTrailWalker(admin, { routeId, kmAlong }));
     await openTrailSection(page, 'Board');
     return page;
   }

@@ -1,6 +1,6 @@
 import { decodeTrack, stageLogSchema } from '@vieira/core';
-import { buildDemoWalk } from '../../dev/seed/buildDemoWalk';
-import { seedAccount, seedWalk, type AdminClients } from '../../dev/seed/seedRecords';
+import { seedAccount, type AdminClients } from '../../dev/seed/seedRecords';
+import { seedAccountWithWalk } from '../utils/seedAccountWithWalk';
 import {
   fillField,
   findText,
@@ -9,6 +9,7 @@ import {
   waitUntilSynced,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { fetchOnlyRecord } from './support/records';
 import {
   acceptLocationDisclosure,
   endStage,
@@ -17,18 +18,15 @@ import {
   startStage,
 } from './support/walking';
 
-async function fetchOnlyStageLog({ firestore }: AdminClients, userId: string) {
-  const { docs } = await firestore.collection('stageLogs').where('ownerId', '==', userId).get();
-  expect(docs).toHaveLength(1);
-  return stageLogSchema.parse({ ...docs[0]?.data(), id: docs[0]?.id });
+async function fetchOnlyStageLog(admin: AdminClients, userId: string) {
+  return stageLogSchema.parse(await fetchOnlyRecord(admin, 'stageLogs', userId));
 }
 
 test('acceptance 3: a 1 km stage is logged and saved as a hike with its route', async ({
   openApp,
   admin,
 }) => {
-  const account = await seedAccount(admin);
-  await seedWalk(admin, buildDemoWalk({ ownerId: account.userId, walkedStageCount: 0 }));
+  const { account } = await seedAccountWithWalk(admin, { walkedStageCount: 0 });
   const page = await openApp(account);
   await startStage(page);
   await simulateWalking(page, 1);

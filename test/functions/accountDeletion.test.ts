@@ -1,11 +1,11 @@
 import { MINUTE_MS, OWNED_COLLECTIONS, SECOND_MS } from '@vieira/core';
 import { readFileSync } from 'node:fs';
 import { seedAccount, type TestAccount } from '../../dev/seed/seedRecords';
-import { seedEveryTrailCollection } from '../../dev/seed/seedTrail';
 import { createAccountFunctions } from '../../functions/src/account/createAccountFunctions';
 import { resumeAccountDeletions } from '../../functions/src/account/eraseAccount';
 import { verifyPurchase } from '../../functions/src/purchases/verifyPurchase';
-import { callFunction, createIsolatedServices } from './functionsHarness';
+import { callFunction, createIsolatedServices } from '../utils/functionsHarness';
+import { seedEveryTrailCollection } from '../utils/trailFixtures';
 
 let services: ReturnType<typeof createIsolatedServices>;
 

@@ -4,15 +4,16 @@ import {
   hasUnreadMessage,
   type Person,
 } from '@vieira/core';
-import { seedBlock, seedConnection } from '../../dev/seed/seedConnections';
+import { seedConnection } from '../../dev/seed/seedConnections';
 import { seedAccount } from '../../dev/seed/seedRecords';
-import { seedEveryTrailCollection, seedPost } from '../../dev/seed/seedTrail';
+import { seedPost } from '../../dev/seed/seedTrail';
 import { announceMessage } from '../../functions/src/connections/conversationState';
 import { createConnectionFunctions } from '../../functions/src/connections/createConnectionFunctions';
 import { eraseConnectionData } from '../../functions/src/connections/eraseConnectionData';
 import { eraseTrailData } from '../../functions/src/trail/eraseTrailData';
 import { listReports, resolveReport } from '../../scripts/moderation/resolveReport';
-import { callFunction, createIsolatedServices } from './functionsHarness';
+import { callFunction, createIsolatedServices } from '../utils/functionsHarness';
+import { seedBlock, seedEveryTrailCollection } from '../utils/trailFixtures';
 
 let services: ReturnType<typeof createIsolatedServices>;
 let functions: ReturnType<typeof createConnectionFunctions>;

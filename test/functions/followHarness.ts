@@ -1,10 +1,11 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { createFollowApp } from '../../functions/src/followers/createFollowApp';
-import { seedFollowedWalk, type FollowedWalkOptions } from '../utils/followerFixtures';
-import { createIsolatedServices } from './functionsHarness';
+import { seedFollowedWalk } from '../utils/followerFixtures';
+import { createIsolatedServices } from '../utils/functionsHarness';
+import type { AccountWithWalkOptions } from '../utils/seedAccountWithWalk';
 
 /** Seeds a followed walk in its own project and returns a client for its link. */
-export async function createFollowHarness(options?: FollowedWalkOptions) {
+export async function createFollowHarness(options?: AccountWithWalkOptions) {
   const services = createIsolatedServices();
   const seeded = await seedFollowedWalk(services, options);
   const app = createFollowApp(services);

@@ -4,9 +4,9 @@ import { seedInvite } from '../../dev/seed/seedFollowers';
 import { seedPhotos } from '../../dev/seed/seedPhotos';
 import { createToken, hashText } from '../../functions/src/common/tokens';
 import { createFollowerFunctions } from '../../functions/src/followers/createFollowerFunctions';
-import { seedUnfollowedWalk } from '../utils/followerFixtures';
+import { callFunction } from '../utils/functionsHarness';
+import { seedAccountWithWalk } from '../utils/seedAccountWithWalk';
 import { createFollowHarness, type FollowHarness } from './followHarness';
-import { callFunction } from './functionsHarness';
 
 let harness: FollowHarness;
 
@@ -58,7 +58,7 @@ describe('issueFollowLink', () => {
   });
 
   it("refuses the id of another walk's invite", async () => {
-    const { walk } = await seedUnfollowedWalk(harness.services);
+    const { walk } = await seedAccountWithWalk(harness.services);
     const { invite } = await seedInvite(harness.services, walk);
     await expect(issueLink(invite.id)).rejects.toMatchObject({
       details: { reason: 'inviteRevoked' },

@@ -1,6 +1,6 @@
 import { getMediaFileId, MEDIA_VARIANTS } from '@vieira/core';
 import { createMediaFunctions } from '../../functions/src/media/createMediaFunctions';
-import { createIsolatedServices } from './functionsHarness';
+import { createIsolatedServices } from '../utils/functionsHarness';
 
 describe.each([
   ['erasePhotoMedia', 'photos'],

@@ -3,7 +3,7 @@ import { seedAccount } from '../../dev/seed/seedRecords';
 import { fetchUser } from '../../functions/src/common/documents';
 import { createPurchaseFunctions } from '../../functions/src/purchases/createPurchaseFunctions';
 import { recheckRecentPurchases } from '../../functions/src/purchases/verifyPurchase';
-import { callFunction, createIsolatedServices } from './functionsHarness';
+import { callFunction, createIsolatedServices } from '../utils/functionsHarness';
 
 const RECEIPT: Receipt = { store: 'googlePlay', productId: 'route.le_puy', token: 'purchased-1' };
 let services: ReturnType<typeof createIsolatedServices>;

@@ -2,7 +2,7 @@ import type { PushToken } from '@vieira/core';
 import { seedAccount } from '../../dev/seed/seedRecords';
 import { createPushFunctions } from '../../functions/src/push/createPushFunctions';
 import { sendPushToUser } from '../../functions/src/push/sendPushToUser';
-import { callFunction, createIsolatedServices } from './functionsHarness';
+import { callFunction, createIsolatedServices } from '../utils/functionsHarness';
 
 jest.mock('firebase-functions/logger');
 

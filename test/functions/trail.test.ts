@@ -6,12 +6,13 @@ import {
   POST_LIFETIME_MS,
 } from '@vieira/core';
 import { range } from 'es-toolkit';
+import { getCatalogRoute } from '../../dev/seed/getCatalogRoute';
 import { seedConnection } from '../../dev/seed/seedConnections';
-import { getCatalogRoute, seedPost, seedPresence } from '../../dev/seed/seedTrail';
-import { seedWalker } from '../../dev/seed/seedWalker';
+import { seedPost, seedPresence } from '../../dev/seed/seedTrail';
 import { createTrailFunctions } from '../../functions/src/trail/createTrailFunctions';
 import { propagateDisplayName } from '../../functions/src/trail/propagateDisplayName';
-import { callFunction, createIsolatedServices } from './functionsHarness';
+import { callFunction, createIsolatedServices } from '../utils/functionsHarness';
+import { seedTrailWalker } from '../utils/trailFixtures';
 
 const position = { routeId: 'frances', kmAlong: 100 };
 const bruno = { userId: 'bruno', displayName: 'Bruno' };
@@ -19,7 +20,7 @@ const bruno = { userId: 'bruno', displayName: 'Bruno' };
 async function setUpWalker() {
   const services = createIsolatedServices();
   const functions = createTrailFunctions(services);
-  const anna = await seedWalker(services, position);
+  const anna = await seedTrailWalker(services, position);
   const createPost = (fields: object = {}, userId = anna.userId) =>
     callFunction(functions.createPost, userId, {
       id: crypto.randomUUID(),

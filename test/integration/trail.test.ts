@@ -11,11 +11,12 @@ import { chooseTrailVisibility } from '../../app/controllers/trail/trailVisibili
 import { watchPeople } from '../../app/controllers/trail/watchPeople';
 import { watchPosts } from '../../app/controllers/trail/watchPosts';
 import { getAdminClients } from '../../dev/adminClients';
+import { getCatalogRoute } from '../../dev/seed/getCatalogRoute';
 import { seedConnection } from '../../dev/seed/seedConnections';
 import { seedAccount } from '../../dev/seed/seedRecords';
-import { getCatalogRoute, seedPost, seedPresence } from '../../dev/seed/seedTrail';
-import { clearRouteSection, seedWalker } from '../../dev/seed/seedWalker';
+import { seedPost, seedPresence } from '../../dev/seed/seedTrail';
 import { startEmulatorSession } from '../utils/startEmulatorSession';
+import { clearRouteSection, seedTrailWalker } from '../utils/trailFixtures';
 import { waitUntil } from '../utils/waitUntil';
 
 const admin = getAdminClients();
@@ -23,7 +24,7 @@ const position = { routeId: 'plata', kmAlong: 500 };
 
 /** Opens a list for a new walker, with room for every row. */
 async function openList(watchList: typeof watchPeople): Promise<Session> {
-  const { session } = await startEmulatorSession(await seedWalker(admin, position));
+  const { session } = await startEmulatorSession(await seedTrailWalker(admin, position));
   getRowCountStore(session).setState({ ahead: 100, behind: 100, village: 100, posts: 100 });
   const routePosition = { route: getCatalogRoute(position.routeId), kmAlong: position.kmAlong };
   await new Promise<void>((onLive, onError) => {
@@ -35,15 +36,28 @@ async function openList(watchList: typeof watchPeople): Promise<Session> {
 describe('lists', () => {
   beforeEach(() => clearRouteSection(admin, position.routeId, { minKm: 470, maxKm: 530 }));
 
-  it('shows a walker only while they are visible', async () => {
+  /** Opens a viewer's list, then makes another walker visible and waits for a row. */
+  async function showWalker() {
     const viewerStore = peopleCache.getStore(await openList(watchPeople));
+    const listUserIds = () => viewerStore.getState().people.map(({ userId }) => userId);
     const { session } = await startEmulatorSession(
-      await seedWalker(admin, { ...position, kmAlong: 497 }),
+      await seedTrailWalker(admin, { ...position, kmAlong: 497 }),
     );
     await chooseTrailVisibility(session, true);
-    await waitUntil(() => viewerStore.getState().people[0]?.userId === session.userId);
+    await waitUntil(() => listUserIds().length > 0);
+    return { session, listUserIds };
+  }
+
+  it('shows a walker who becomes visible', async () => {
+    const { session, listUserIds } = await showWalker();
+    expect(listUserIds()).toEqual([session.userId]);
+  });
+
+  it('removes a walker who hides', async () => {
+    const { session, listUserIds } = await showWalker();
     await chooseTrailVisibility(session, false);
-    await waitUntil(() => viewerStore.getState().people.length === 0);
+    await waitUntil(() => !listUserIds().includes(session.userId));
+    expect(listUserIds()).toEqual([]);
   });
 
   it('pages through every fresh walker at one km', async () => {
@@ -101,11 +115,12 @@ describe('conversations', () => {
   it("receives the other member's new name", async () => {
     const { session, bruno } = await openConversation(0);
     await admin.firestore.doc(`users/${bruno.userId}`).update({ displayName: 'Bruno B.' });
-    await waitUntil(() => {
-      const { connections } = connectionCache.getStore(session).getState();
-      return connections.some(
-        (connection) => getOtherMember(connection, session.userId).displayName === 'Bruno B.',
-      );
-    });
+    const listNames = () =>
+      connectionCache
+        .getStore(session)
+        .getState()
+        .connections.map((connection) => getOtherMember(connection, session.userId).displayName);
+    await waitUntil(() => listNames().some((name) => name !== bruno.displayName));
+    expect(listNames()).toEqual(['Bruno B.']);
   });
 });

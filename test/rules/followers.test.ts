@@ -31,7 +31,7 @@ describe.each([
 ])('$collection', ({ collection, document, changes }) => {
   const path = `${collection}/record`;
 
-  it('lets only the owner list them', async () => {
+  it('allows a list only by the owner', async () => {
     const listRecords = (userId: string | null) =>
       getDatabase(userId).collection(collection).where('ownerId', '==', 'anna').get();
     await expectAllowed(listRecords('anna'));

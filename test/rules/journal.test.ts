@@ -51,9 +51,7 @@ describe('an entry', () => {
   it.each([
     ['the longest text, counted in code points', { text: '🥾'.repeat(MAX_ENTRY_LENGTH) }],
     ['the most photos and no text', { text: '', photoIds: createPhotoIds(MAX_ENTRY_PHOTO_COUNT) }],
-  ])('is allowed with %s', (_description, changes) =>
-    expectAllowed(writeRecord('journalEntries', changes)),
-  );
+  ])('allows %s', (_description, changes) => expectAllowed(writeRecord('journalEntries', changes)));
 
   it.each([
     ['text over the limit', { text: 'a'.repeat(MAX_ENTRY_LENGTH + 1) }],
@@ -62,18 +60,14 @@ describe('an entry', () => {
     ['a malformed date', { date: '10 May' }],
     ['an unknown field', { mood: 'tired' }],
     ["another user's walk", { walkId: 'other-walk' }],
-  ])('is denied with %s', (_description, changes) =>
-    expectDenied(writeRecord('journalEntries', changes)),
-  );
+  ])('denies %s', (_description, changes) => expectDenied(writeRecord('journalEntries', changes)));
 });
 
 describe('a custom route', () => {
   it.each([
     ['the longest name', { name: 'a'.repeat(MAX_LOCATION_NAME_LENGTH) }],
     ['the most stages', { stages: createStages(MAX_CUSTOM_STAGE_COUNT) }],
-  ])('is allowed with %s', (_description, changes) =>
-    expectAllowed(writeRecord('routes', changes)),
-  );
+  ])('allows %s', (_description, changes) => expectAllowed(writeRecord('routes', changes)));
 
   it.each([
     ['a name over the limit', { name: 'a'.repeat(MAX_LOCATION_NAME_LENGTH + 1) }],
@@ -81,5 +75,5 @@ describe('a custom route', () => {
     ['too many stages', { stages: createStages(MAX_CUSTOM_STAGE_COUNT + 1) }],
     ['a stage without a line', { stages: [{ endName: 'Samos' }] }],
     ['an unknown field', { productId: 'unlimited' }],
-  ])('is denied with %s', (_description, changes) => expectDenied(writeRecord('routes', changes)));
+  ])('denies %s', (_description, changes) => expectDenied(writeRecord('routes', changes)));
 });

@@ -17,23 +17,23 @@ describe.each(OWNED_COLLECTIONS)('%s', (collection) => {
 
   beforeEach(() => seedDocuments({ [path]: { ownerId: 'anna', deleted: false } }));
 
-  it('lets the owner list their records', () => expectAllowed(listRecords('anna')));
+  it('allows a list by the owner', () => expectAllowed(listRecords('anna')));
 
-  it.each(['ben', null])('refuses a list by %s', (callerId) => expectDenied(listRecords(callerId)));
+  it.each(['ben', null])('denies a list by %s', (callerId) => expectDenied(listRecords(callerId)));
 
-  it('refuses a read by another user', () => expectDenied(getDatabase('ben').doc(path).get()));
+  it('denies a read by another user', () => expectDenied(getDatabase('ben').doc(path).get()));
 
-  it('refuses a list without an owner filter', () =>
+  it('denies a list without an owner filter', () =>
     expectDenied(getDatabase('ben').collection(collection).get()));
 
-  it('lets the owner write a tombstone', () =>
+  it('allows a tombstone by the owner', () =>
     expectAllowed(getDatabase('anna').doc(path).set(createTombstone('anna'))));
 
-  it('refuses a tombstone by another user', () =>
+  it('denies a tombstone by another user', () =>
     expectDenied(getDatabase('ben').doc(path).set(createTombstone('ben'))));
 });
 
-describe('a record write', () => {
+describe('record writes', () => {
   const { walk } = buildDemoWalk({ ownerId: 'anna', status: 'planned' });
   const path = `walks/${walk.id}`;
   const writeWalk = (changes: object = {}, callerId = 'anna') =>
@@ -41,40 +41,40 @@ describe('a record write', () => {
       .doc(path)
       .set({ ...createDocument(walk), ...changes });
 
-  it('can be repeated', async () => {
+  it('allows a repeated write', async () => {
     await writeWalk();
     await expectAllowed(writeWalk());
   });
 
-  it('cannot name another owner', () => expectDenied(writeWalk({}, 'ben')));
+  it('denies naming another owner', () => expectDenied(writeWalk({}, 'ben')));
 
-  it("cannot take over another user's record", async () => {
+  it("denies taking over another user's record", async () => {
     await writeWalk();
     await expectDenied(writeWalk({ ownerId: 'ben' }, 'ben'));
   });
 
-  it('cannot overwrite a newer version', async () => {
+  it('denies overwriting a newer version', async () => {
     await writeWalk({ updatedAt: walk.updatedAt + 1 });
     await expectDenied(writeWalk());
   });
 
-  it('cannot add an unknown field', () => expectDenied(writeWalk({ extra: true })));
+  it('denies an unknown field', () => expectDenied(writeWalk({ extra: true })));
 
-  it('cannot choose its sync time', () => expectDenied(writeWalk({ syncedAt: new Date(0) })));
+  it('denies choosing the sync time', () => expectDenied(writeWalk({ syncedAt: new Date(0) })));
 
-  it('cannot revive a tombstone', async () => {
+  it('denies reviving a tombstone', async () => {
     await seedDocuments({ [path]: createTombstone('anna') });
     await expectDenied(writeWalk());
   });
 
-  it('cannot remove a tombstone', async () => {
+  it('denies removing a tombstone', async () => {
     await seedDocuments({ [path]: createTombstone('anna') });
     await expectDenied(getDatabase('anna').doc(path).delete());
   });
 
-  it('cannot keep content in a tombstone', () => expectDenied(writeWalk({ deleted: true })));
+  it('denies content in a tombstone', () => expectDenied(writeWalk({ deleted: true })));
 
-  it('is refused for a deleted account', async () => {
+  it('denies a deleted account', async () => {
     await seedDocuments({ [`deletedAccounts/${hashText('anna')}`]: {} });
     await expectDenied(writeWalk());
   });
@@ -91,7 +91,7 @@ describe.each([
 ])('the server collection %s', (collection) => {
   const getDocument = () => getDatabase('anna').collection(collection).doc('anna');
 
-  it('refuses a read', () => expectDenied(getDocument().get()));
+  it('denies a read', () => expectDenied(getDocument().get()));
 
-  it('refuses a write', () => expectDenied(getDocument().set({ ownerId: 'anna' })));
+  it('denies a write', () => expectDenied(getDocument().set({ ownerId: 'anna' })));
 });

@@ -33,11 +33,11 @@ function writePlace(changes: object = {}, callerId: string | null = 'anna') {
     .set(createDocument({ ...place, ...changes }));
 }
 
-it.each(PLACE_TYPES)('accepts a private place of type %s', (type) =>
+it.each(PLACE_TYPES)('allows a private place of type %s', (type) =>
   expectAllowed(writePlace({ type })),
 );
 
-it('accepts a name and a note at their limits', () =>
+it('allows a name and a note at their limits', () =>
   expectAllowed(
     writePlace({
       name: '🐚'.repeat(MAX_PLACE_NAME_LENGTH),
@@ -52,23 +52,23 @@ it.each([
   ['an unknown type', { type: 'hotel' }],
   ['a latitude out of range', { lat: 91 }],
   ['an unknown field', { isPublic: true }],
-])('refuses %s', (_description, changes) => expectDenied(writePlace(changes)));
+])('denies %s', (_description, changes) => expectDenied(writePlace(changes)));
 
-it.each(['ben', null])('refuses a write by %s', (callerId) =>
+it.each(['ben', null])('denies a write by %s', (callerId) =>
   expectDenied(writePlace({}, callerId)),
 );
 
-it("accepts a place on the owner's walk", async () => {
+it("allows a place on the owner's walk", async () => {
   await seedDocuments({ 'walks/walk': { ownerId: 'anna', deleted: false } });
   await expectAllowed(writePlace({ walkId: 'walk' }));
 });
 
-it("refuses a place on another user's walk", async () => {
+it("denies a place on another user's walk", async () => {
   await seedDocuments({ 'walks/walk': { ownerId: 'ben', deleted: false } });
   await expectDenied(writePlace({ walkId: 'walk' }));
 });
 
-it('refuses to revive a deleted place', async () => {
+it('denies reviving a deleted place', async () => {
   await seedDocuments({ 'places/fountain': createTombstone('anna') });
   await expectDenied(writePlace({ updatedAt: 2 }));
 });

@@ -34,7 +34,7 @@ beforeEach(() =>
 const getDocument = (userId: string | null, path: string) => getDatabase(userId).doc(path);
 
 describe('presence', () => {
-  it.each([100, 100.5])('accepts km %d from its owner', (kmAlong) =>
+  it.each([100, 100.5])('allows km %d from its owner', (kmAlong) =>
     expectAllowed(getDocument('anna', 'presence/anna').set({ ...presence, kmAlong })),
   );
 
@@ -45,22 +45,22 @@ describe('presence', () => {
     ["another user's id", { userId: 'bruno' }],
     ['a route that the owner is not walking', { routeId: 'norte' }],
     ['a time in the future', { updatedAt: Date.now() + DAY_MS }],
-  ])('refuses %s', (_name, fields) =>
+  ])('denies %s', (_name, fields) =>
     expectDenied(getDocument('anna', 'presence/anna').set({ ...presence, ...fields })),
   );
 
-  it('refuses a hidden user', async () => {
+  it('denies a hidden user', async () => {
     await seedDocuments({ 'users/anna': { ...anna, visibleOnTrail: false } });
     await expectDenied(getDocument('anna', 'presence/anna').set(presence));
   });
 
-  it("refuses a write to another user's document", () =>
+  it("denies a write to another user's document", () =>
     expectDenied(getDocument('anna', 'presence/carl').set({ ...presence, userId: 'carl' })));
 
-  it('lets the owner delete it when it is missing', () =>
+  it('allows deletion by the owner when it is missing', () =>
     expectAllowed(getDocument('anna', 'presence/anna').delete()));
 
-  it('refuses deletion by another user', () =>
+  it('denies deletion by another user', () =>
     expectDenied(getDocument('carl', 'presence/anna').delete()));
 });
 
@@ -69,13 +69,13 @@ describe.each(['presence', 'bulletinPosts'])('listing %s', (collection) => {
     getDatabase(userId).collection(collection).where('routeId', '==', routeId);
 
   it('allows a walker on the route', () => expectAllowed(queryRoute('anna').limit(50).get()));
-  it('refuses a query without a limit', () => expectDenied(queryRoute('anna').get()));
-  it('refuses a limit above 50', () => expectDenied(queryRoute('anna').limit(51).get()));
-  it('refuses another route', () => expectDenied(queryRoute('anna', 'norte').limit(1).get()));
-  it('refuses a user without a walk', () => expectDenied(queryRoute('carl').limit(1).get()));
-  it('refuses a guest', () => expectDenied(queryRoute(null).limit(1).get()));
+  it('denies a query without a limit', () => expectDenied(queryRoute('anna').get()));
+  it('denies a limit above 50', () => expectDenied(queryRoute('anna').limit(51).get()));
+  it('denies another route', () => expectDenied(queryRoute('anna', 'norte').limit(1).get()));
+  it('denies a user without a walk', () => expectDenied(queryRoute('carl').limit(1).get()));
+  it('denies a guest', () => expectDenied(queryRoute(null).limit(1).get()));
 
-  it('refuses a user whose walk is finished', async () => {
+  it('denies a user whose walk is finished', async () => {
     await seedDocuments({
       'walks/walk': { ownerId: 'anna', routeId: 'frances', status: 'finished' },
     });
@@ -84,7 +84,7 @@ describe.each(['presence', 'bulletinPosts'])('listing %s', (collection) => {
 });
 
 describe('bulletinPosts', () => {
-  it('refuses a direct write', () =>
+  it('denies a direct write', () =>
     expectDenied(
       getDocument('anna', 'bulletinPosts/new').set({
         authorId: 'anna',
@@ -92,9 +92,9 @@ describe('bulletinPosts', () => {
         text: 'Mud',
       }),
     ));
-  it('refuses an edit', () =>
+  it('denies an edit', () =>
     expectDenied(getDocument('anna', 'bulletinPosts/post').update({ text: 'Dry' })));
-  it('refuses a direct deletion', () =>
+  it('denies a direct deletion', () =>
     expectDenied(getDocument('anna', 'bulletinPosts/post').delete()));
 });
 
@@ -102,7 +102,7 @@ describe('messages', () => {
   const listMessages = (userId: string) =>
     getDatabase(userId).collection('messages').where('pairId', '==', 'pair').limit(30).get();
 
-  it('accepts the longest message from a member', () =>
+  it('allows the longest message from a member', () =>
     expectAllowed(
       getDocument('anna', 'messages/new').set({
         ...message,
@@ -117,26 +117,26 @@ describe('messages', () => {
     ['text over the limit', { text: 'x'.repeat(MAX_MESSAGE_LENGTH + 1) }],
     ['a client time', { sentAt: new Date(0) }],
     ['an unknown field', { isPinned: true }],
-  ])('refuses %s', (_name, fields) =>
+  ])('denies %s', (_name, fields) =>
     expectDenied(getDocument('anna', 'messages/new').set({ ...message, ...fields })),
   );
 
-  it('refuses a sender who is not a member', () =>
+  it('denies a sender who is not a member', () =>
     expectDenied(getDocument('carl', 'messages/new').set({ ...message, senderId: 'carl' })));
-  it('refuses an edit', () =>
+  it('denies an edit', () =>
     expectDenied(getDocument('anna', 'messages/stored').update({ text: 'Adiós' })));
-  it('lets a member list them', () => expectAllowed(listMessages('bruno')));
-  it('refuses a list by a non-member', () => expectDenied(listMessages('carl')));
+  it('allows a list by a member', () => expectAllowed(listMessages('bruno')));
+  it('denies a list by a non-member', () => expectDenied(listMessages('carl')));
 });
 
 describe.each(['connections/pair', 'messages/stored', 'userBlocks/block'])('%s', (path) => {
-  it('is readable by its user', () => expectAllowed(getDocument('anna', path).get()));
-  it('is not readable by another user', () => expectDenied(getDocument('carl', path).get()));
-  it('cannot be deleted by a client', () => expectDenied(getDocument('anna', path).delete()));
+  it('allows a read by its user', () => expectAllowed(getDocument('anna', path).get()));
+  it('denies a read by another user', () => expectDenied(getDocument('carl', path).get()));
+  it('denies deletion by a client', () => expectDenied(getDocument('anna', path).delete()));
 });
 
 it.each(['connections', 'userBlocks', 'connectTokens', 'abuseReports'])(
-  'refuses a client write to %s',
+  'denies a client write to %s',
   (collection) =>
     expectDenied(
       getDocument('anna', `${collection}/new`).set({

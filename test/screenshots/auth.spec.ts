@@ -1,19 +1,10 @@
 import type { Page } from '@playwright/test';
 import { fetchMailedCode } from '../../dev/functions/createFakeMailer';
 import { seedAccount } from '../../dev/seed/seedRecords';
-import { fillField, findText, pressButton, selectTab } from '../e2e/support/actions';
+import { fillField, findText, pressButton, requestCode, selectTab } from '../e2e/support/actions';
 import { expect, test } from '../e2e/support/fixtures';
 import { captureScreen } from './captureScreen';
 import { createShortEmail } from './createShortEmail';
-
-async function requestCode(page: Page, email: string): Promise<void> {
-  await selectTab(page, 'Profile');
-  await pressButton(page, 'Sign in');
-  await pressButton(page, 'Email me a code');
-  await fillField(page, 'Email', email);
-  await pressButton(page, 'Send code');
-  await expect(findText(page, 'We sent a code')).toBeVisible();
-}
 
 async function submitCode(page: Page, code: string, expectedText: string): Promise<void> {
   await fillField(page, 'Six-digit code', code);

@@ -1,17 +1,14 @@
 import type { Page } from '@playwright/test';
 import { seedAccount } from '../../dev/seed/seedRecords';
-import { fillField, findText, pressButton } from '../e2e/support/actions';
+import { fillField, findText, pickFiles, pressButton } from '../e2e/support/actions';
 import { expect, test } from '../e2e/support/fixtures';
 import { drawRoute, pressMapAt } from '../e2e/support/routeBuilder';
 import { createGpxFile, generateRecording } from '../utils/customRouteFixtures';
 import { captureScreen } from './captureScreen';
 
 async function importFile(page: Page, bytes: Uint8Array): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Import a GPX file');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'route.gpx', mimeType: 'application/gpx+xml', buffer: Buffer.from(bytes) });
+  const file = { name: 'route.gpx', mimeType: 'application/gpx+xml', buffer: Buffer.from(bytes) };
+  await pickFiles(page, 'Import a GPX file', [file]);
 }
 
 test('drawing a route', async ({ admin, openApp }) => {

@@ -4,11 +4,8 @@ import { getFunctionsUrl } from '../../dev/addresses';
 import { seedPhotos } from '../../dev/seed/seedPhotos';
 import { expect, test } from '../e2e/support/fixtures';
 import { submitEncouragement } from '../e2e/support/followers';
-import {
-  seedFollowedWalk,
-  seedWalkPlace,
-  type FollowedWalkOptions,
-} from '../utils/followerFixtures';
+import { seedFollowedWalk, seedWalkPlace } from '../utils/followerFixtures';
+import type { AccountWithWalkOptions } from '../utils/seedAccountWithWalk';
 import { checkAccessibility, writeScreenshots } from './captureScreen';
 
 const PHONE_VARIANTS = [
@@ -32,7 +29,7 @@ function advanceWalk(km: number, ageMs: number) {
   });
 }
 
-const WALKS: Record<string, FollowedWalkOptions> = {
+const WALKS: Record<string, AccountWithWalkOptions> = {
   'not-started': { status: 'planned', routeId: 'portugues' },
   walking: { getWalkChanges: advanceWalk(14, 4 * MINUTE_MS) },
   paused: { status: 'paused', firstStageOrder: 1, walkedStageCount: 14 },

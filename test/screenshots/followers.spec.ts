@@ -1,12 +1,13 @@
 import { seedFollowers } from '../../dev/seed/seedFollowers';
 import { findText, pressButton, selectTab } from '../e2e/support/actions';
 import { expect, test } from '../e2e/support/fixtures';
-import { createInvite, openFollowersScreen, openWalkJournal } from '../e2e/support/followers';
-import { seedUnfollowedWalk } from '../utils/followerFixtures';
+import { createInvite, openFollowersScreen } from '../e2e/support/followers';
+import { openWalkJournal } from '../e2e/support/journal';
+import { seedAccountWithWalk } from '../utils/seedAccountWithWalk';
 import { captureScreen } from './captureScreen';
 
 test('first invite', async ({ admin, openApp }) => {
-  const page = await openApp((await seedUnfollowedWalk(admin)).account);
+  const page = await openApp((await seedAccountWithWalk(admin)).account);
   await openWalkJournal(page);
   await selectTab(page, 'Messages');
   await captureScreen(page, 'followers-messages-empty');
@@ -20,7 +21,7 @@ test('first invite', async ({ admin, openApp }) => {
 });
 
 test('invite list and offline revocation', async ({ admin, openApp }) => {
-  const { account, walk } = await seedUnfollowedWalk(admin);
+  const { account, walk } = await seedAccountWithWalk(admin);
   await seedFollowers(admin, walk);
   const page = await openApp(account);
   await openFollowersScreen(page);
@@ -35,7 +36,7 @@ test('invite list and offline revocation', async ({ admin, openApp }) => {
 });
 
 test('highlighted message', async ({ admin, openApp }) => {
-  const { account, walk } = await seedUnfollowedWalk(admin);
+  const { account, walk } = await seedAccountWithWalk(admin);
   await seedFollowers(admin, walk);
   const { docs } = await admin.firestore
     .collection('encouragements')

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { seedAccount, seedRecords } from '../../dev/seed/seedRecords';
-import { fillField, findText, pressButton, selectTab } from '../e2e/support/actions';
+import { fillField, findText, pressButton, selectTab, setOnline } from '../e2e/support/actions';
 import { dragAlongProfile, openFrancesStage } from '../e2e/support/browsing';
 import { expect, test } from '../e2e/support/fixtures';
 import { createDrawnRoute } from '../utils/guideFixtures';
@@ -51,7 +51,7 @@ test('stage detail', async ({ openApp }) => {
 
 test('stage with notes, offline', async ({ openApp }) => {
   const page = await openApp();
-  await page.evaluate(() => window.vieira.services.connectivity.setOnline(false));
+  await setOnline(page, false);
   await openFrancesStage(page, 'Roncesvalles');
   await scrollToText(page, 'No forecast');
   await captureScreen(page, 'guide-stage-offline');

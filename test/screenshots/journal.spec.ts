@@ -4,7 +4,7 @@ import { buildDemoWalk } from '../../dev/seed/buildDemoWalk';
 import { seedAccount, seedRecords, seedWalk } from '../../dev/seed/seedRecords';
 import { fillField, pressButton, selectTab } from '../e2e/support/actions';
 import { test } from '../e2e/support/fixtures';
-import { openWalkByStatus, seedFullJournal } from '../e2e/support/journal';
+import { openWalkJournal, seedFullJournal } from '../e2e/support/journal';
 import { findPhotoThumbnails } from '../e2e/support/photos';
 import { captureScreen } from './captureScreen';
 
@@ -37,7 +37,7 @@ test('walk list', async ({ admin, openApp }) => {
   await selectTab(page, 'Journal');
   await page.getByRole('button', { name: /^Finished.*2 days/ }).waitFor();
   await captureScreen(page, 'journal-walks');
-  await openWalkByStatus(page, 'On the way');
+  await openWalkJournal(page, /^On the way/);
   await captureScreen(page, 'journal-days-empty');
 });
 
@@ -51,7 +51,7 @@ test('days and entries', async ({ admin, openApp }) => {
   };
   await seedRecords(admin, 'walks', [walkWithOpenStage]);
   const page = await openApp(account);
-  await openWalkByStatus(page, 'On the way');
+  await openWalkJournal(page, /^On the way/);
   await findPhotoThumbnails(page).first().waitFor();
   await captureScreen(page, 'journal-days');
   await scrollDown(page, 520);
@@ -80,7 +80,7 @@ test('recap', async ({ admin, openApp }) => {
     2,
   );
   const page = await openApp(account);
-  await openWalkByStatus(page, 'Finished');
+  await openWalkJournal(page, /^Finished/);
   await pressButton(page, 'See your recap');
   await findPhotoThumbnails(page).first().waitFor();
   await captureScreen(page, 'journal-recap');

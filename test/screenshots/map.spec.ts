@@ -1,21 +1,19 @@
 import { encode } from '@mapbox/polyline';
 import type { Page } from '@playwright/test';
 import { measureDistanceM, type Coordinates } from '@vieira/core';
-import { buildDemoWalk } from '../../dev/seed/buildDemoWalk';
 import { seedPhotos } from '../../dev/seed/seedPhotos';
 import { seedPlaces } from '../../dev/seed/seedPlaces';
-import { seedAccount, seedRecords, seedWalk, type AdminClients } from '../../dev/seed/seedRecords';
-import { findText, pressButton, selectTab } from '../e2e/support/actions';
+import { seedAccount, seedRecords, type AdminClients } from '../../dev/seed/seedRecords';
+import { findText, pressButton, selectTab, setAirplaneMode } from '../e2e/support/actions';
 import { expect, test } from '../e2e/support/fixtures';
-import { fillShelterForm, pressPin, setAirplaneMode, toggleFilters } from '../e2e/support/map';
+import { fillShelterForm, pressPin, toggleFilters } from '../e2e/support/map';
 import { setLocationAccess } from '../e2e/support/walking';
 import { createDrawnRoute } from '../utils/guideFixtures';
+import { seedAccountWithWalk } from '../utils/seedAccountWithWalk';
 import { captureScreen } from './captureScreen';
 
-async function seedWalker(admin: AdminClients) {
-  const account = await seedAccount(admin);
-  const demoWalk = buildDemoWalk({ ownerId: account.userId });
-  await seedWalk(admin, demoWalk);
+async function seedAccountWithPlaces(admin: AdminClients) {
+  const { account, ...demoWalk } = await seedAccountWithWalk(admin);
   await seedPlaces(admin, demoWalk);
   return { account, demoWalk };
 }
@@ -61,7 +59,7 @@ test('browsing as a guest', async ({ openApp }) => {
 });
 
 test('pins of a walk', async ({ admin, openApp }) => {
-  const { account } = await seedWalker(admin);
+  const { account } = await seedAccountWithPlaces(admin);
   const page = await openApp(account);
   await setLocationAccess(page, 'granted');
   await page.evaluate(() => window.vieira.services.location.setPosition([-7.869, 42.873]));
@@ -73,7 +71,7 @@ test('pins of a walk', async ({ admin, openApp }) => {
 });
 
 test('pin sheets', async ({ admin, openApp }) => {
-  const { account, demoWalk } = await seedWalker(admin);
+  const { account, demoWalk } = await seedAccountWithPlaces(admin);
   const { hostels, amenities } = demoWalk.route;
   const photos = await seedPhotos(admin, demoWalk, { photosPerDay: 1 });
   const page = await openApp(account);
@@ -91,7 +89,7 @@ test('pin sheets', async ({ admin, openApp }) => {
 });
 
 test('my places', async ({ admin, openApp }) => {
-  const { account } = await seedWalker(admin);
+  const { account } = await seedAccountWithPlaces(admin);
   const page = await openApp(account);
   await openProfileLink(page, /^My places/);
   await pressButton(page, /^Second breakfast/);

@@ -1,28 +1,20 @@
-import { buildDemoWalk } from '../../dev/seed/buildDemoWalk';
 import { drawLandscape } from '../../dev/seed/drawLandscape';
 import { drawStamp } from '../../dev/seed/drawStamp';
 import { seedPhotos, seedStamps } from '../../dev/seed/seedPhotos';
-import { seedAccount, seedWalk, type AdminClients } from '../../dev/seed/seedRecords';
-import { findText, pressButton } from '../e2e/support/actions';
+import { findText, pressButton, setOnline } from '../e2e/support/actions';
 import { expect, test } from '../e2e/support/fixtures';
 import {
   addPhotosInJournal,
   findPhotoThumbnails,
   openJournalSection,
-  pickFiles,
+  pickJpegFiles,
   renderJpeg,
 } from '../e2e/support/photos';
+import { seedAccountWithWalk } from '../utils/seedAccountWithWalk';
 import { captureScreen } from './captureScreen';
 
-async function seedWalker(admin: AdminClients) {
-  const account = await seedAccount(admin);
-  const demoWalk = buildDemoWalk({ ownerId: account.userId, walkedStageCount: 3 });
-  await seedWalk(admin, demoWalk);
-  return { account, demoWalk };
-}
-
 test('grid and viewer', async ({ admin, openApp }) => {
-  const { account, demoWalk } = await seedWalker(admin);
+  const { account, ...demoWalk } = await seedAccountWithWalk(admin, { walkedStageCount: 3 });
   await seedPhotos(admin, demoWalk, { photosPerDay: 5 });
   const page = await openApp(account);
   await openJournalSection(page, 'Photos');
@@ -50,14 +42,15 @@ test('grid and viewer', async ({ admin, openApp }) => {
 });
 
 test('import states', async ({ admin, openApp }) => {
-  const page = await openApp((await seedWalker(admin)).account);
+  const { account } = await seedAccountWithWalk(admin, { walkedStageCount: 3 });
+  const page = await openApp(account);
   await openJournalSection(page, 'Photos');
   await captureScreen(page, 'photos-empty');
   await pressButton(page, 'Add photos');
   await captureScreen(page, 'photos-add');
 
   await page.evaluate(() => (window.vieira.services.fileStore.isDiskFull = true));
-  await pickFiles(page, /Choose from library/, [await renderJpeg(drawLandscape(0))]);
+  await pickJpegFiles(page, /Choose from library/, [await renderJpeg(drawLandscape(0))]);
   await expect(findText(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'photos-disk-full');
 
@@ -67,9 +60,10 @@ test('import states', async ({ admin, openApp }) => {
 });
 
 test('upload states', async ({ admin, openApp }) => {
-  const page = await openApp((await seedWalker(admin)).account);
+  const { account } = await seedAccountWithWalk(admin, { walkedStageCount: 3 });
+  const page = await openApp(account);
   await openJournalSection(page, 'Photos');
-  await page.evaluate(() => window.vieira.services.connectivity.setOnline(false));
+  await setOnline(page, false);
   await addPhotosInJournal(page, 8);
   await captureScreen(page, 'photos-waiting');
 
@@ -82,7 +76,7 @@ test('upload states', async ({ admin, openApp }) => {
 });
 
 test('passport and saved stamp', async ({ admin, openApp }) => {
-  const { account, demoWalk } = await seedWalker(admin);
+  const { account, ...demoWalk } = await seedAccountWithWalk(admin, { walkedStageCount: 3 });
   await seedStamps(admin, demoWalk);
   const page = await openApp(account);
   await openJournalSection(page, 'Stamps');
@@ -96,13 +90,14 @@ test('passport and saved stamp', async ({ admin, openApp }) => {
 });
 
 test('first stamp', async ({ admin, openApp }) => {
-  const page = await openApp((await seedWalker(admin)).account);
+  const { account } = await seedAccountWithWalk(admin, { walkedStageCount: 3 });
+  const page = await openApp(account);
   await openJournalSection(page, 'Stamps');
   await captureScreen(page, 'stamps-empty');
   await pressButton(page, 'Add stamp');
   await pressButton(page, 'Save stamp');
   await captureScreen(page, 'stamps-new');
-  await pickFiles(page, 'Camera', [await renderJpeg(drawStamp('Arzúa', 1))]);
+  await pickJpegFiles(page, 'Camera', [await renderJpeg(drawStamp('Arzúa', 1))]);
   await pressButton(page, 'Close');
   await captureScreen(page, 'stamps-discard');
 });

@@ -1,18 +1,11 @@
 import { LEGAL_PAGES } from '@vieira/core';
 import { getFunctionsUrl } from '../../dev/addresses';
-import { buildDemoWalk } from '../../dev/seed/buildDemoWalk';
-import { seedAccount, seedWalk, type AdminClients } from '../../dev/seed/seedRecords';
+import { seedAccount } from '../../dev/seed/seedRecords';
 import { findText, pressButton, selectTab } from '../e2e/support/actions';
 import { expect, test } from '../e2e/support/fixtures';
+import { seedAccountWithWalk } from '../utils/seedAccountWithWalk';
 import { captureScreen, checkAccessibility, writeScreenshots } from './captureScreen';
 import { createShortEmail } from './createShortEmail';
-
-async function seedWalker(admin: AdminClients) {
-  const account = await seedAccount(admin, { email: createShortEmail(), visibleOnTrail: true });
-  const options = { firstStageOrder: 1, walkedStageCount: 33, status: 'finished' } as const;
-  await seedWalk(admin, buildDemoWalk({ ownerId: account.userId, ...options }));
-  return account;
-}
 
 test('guest', async ({ openApp }) => {
   const page = await openApp();
@@ -26,7 +19,13 @@ test('guest', async ({ openApp }) => {
 });
 
 test('walker', async ({ openApp, admin }) => {
-  const page = await openApp(await seedWalker(admin));
+  const { account } = await seedAccountWithWalk(admin, {
+    user: { email: createShortEmail(), visibleOnTrail: true },
+    firstStageOrder: 1,
+    walkedStageCount: 33,
+    status: 'finished',
+  });
+  const page = await openApp(account);
   await selectTab(page, 'Profile');
   await expect(findText(page, /^33$/)).toBeVisible();
   await captureScreen(page, 'profile-walker');

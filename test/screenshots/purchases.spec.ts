@@ -1,7 +1,7 @@
 import { seedAccount } from '../../dev/seed/seedRecords';
-import { findText, pressButton, selectTab } from '../e2e/support/actions';
+import { findText, pressButton, selectTab, setOnline } from '../e2e/support/actions';
+import { pressRouteCard } from '../e2e/support/browsing';
 import { expect, test } from '../e2e/support/fixtures';
-import { pressRouteCard } from '../e2e/support/pressRouteCard';
 import { captureScreen } from './captureScreen';
 
 test('unlock sheet', async ({ openApp, admin }) => {
@@ -23,6 +23,6 @@ test('purchases screen', async ({ openApp, admin }) => {
   await pressButton(page, /^Purchases/);
   await expect(findText(page, 'Unlock for €14.99')).toBeVisible();
   await captureScreen(page, 'purchases-list');
-  await page.evaluate(() => window.vieira.services.connectivity.setOnline(false));
+  await setOnline(page, false);
   await captureScreen(page, 'purchases-offline');
 });

@@ -4,23 +4,19 @@ import { range } from 'es-toolkit';
 import { seedConnection, seedConnectToken } from '../../dev/seed/seedConnections';
 import { seedAccount, type AdminClients } from '../../dev/seed/seedRecords';
 import { seedPresence, seedTrail } from '../../dev/seed/seedTrail';
-import { clearRouteSection, seedWalker } from '../../dev/seed/seedWalker';
-import { fillField, findText, pressButton, selectTab } from '../e2e/support/actions';
+import { fillField, findText, pressButton, selectTab, setOnline } from '../e2e/support/actions';
 import { expect, test } from '../e2e/support/fixtures';
 import { pressPin, toggleFilters } from '../e2e/support/map';
 import { openTrailSection, scanQrCode, sendChatMessage } from '../e2e/support/trail';
+import { clearRouteSection, seedTrailWalker } from '../utils/trailFixtures';
 import { captureScreen } from './captureScreen';
 
 async function seedBusyTrail(admin: AdminClients, visibleOnTrail = true) {
   const position = { routeId: 'norte', kmAlong: 36 };
   await clearRouteSection(admin, position.routeId, { minKm: 0, maxKm: 70 });
-  const account = await seedWalker(admin, { ...position, visibleOnTrail });
+  const account = await seedTrailWalker(admin, { ...position, visibleOnTrail });
   await seedTrail(admin, account, position);
   return account;
-}
-
-function goOffline(page: Page): Promise<void> {
-  return page.evaluate(() => window.vieira.services.connectivity.setOnline(false));
 }
 
 async function captureWithText(page: Page, name: string, text: string | RegExp): Promise<void> {
@@ -36,7 +32,7 @@ test('people', async ({ openApp, admin }) => {
   await captureWithText(page, 'people-hidden', 'Giulia');
   await pressButton(page, 'Show me on the Trail');
   await captureWithText(page, 'people', 'you are visible');
-  await goOffline(page);
+  await setOnline(page, false);
   await captureWithText(page, 'people-offline', 'Last updated');
 });
 
@@ -49,7 +45,7 @@ test('crowded route', async ({ openApp, admin }) => {
     await seedPresence(admin, person, { routeId, kmAlong: 287.5 + index / 2, ageMinutes: index });
   }
   const page = await openApp(
-    await seedWalker(admin, { routeId, kmAlong: 300, visibleOnTrail: true }),
+    await seedTrailWalker(admin, { routeId, kmAlong: 300, visibleOnTrail: true }),
   );
   await selectTab(page, 'Trail');
   await captureWithText(page, 'people-crowded', 'Near you');
@@ -57,7 +53,11 @@ test('crowded route', async ({ openApp, admin }) => {
 
 test('empty states', async ({ openApp, admin }) => {
   await clearRouteSection(admin, 'norte', { minKm: 475, maxKm: 525 });
-  const walker = await seedWalker(admin, { routeId: 'norte', kmAlong: 500, visibleOnTrail: true });
+  const walker = await seedTrailWalker(admin, {
+    routeId: 'norte',
+    kmAlong: 500,
+    visibleOnTrail: true,
+  });
   const page = await openApp(walker);
   await selectTab(page, 'Trail');
   await captureWithText(page, 'people-empty', 'A quiet stretch');
@@ -98,7 +98,7 @@ test('board', async ({ openApp, admin }) => {
   await pressButton(page, 'I agree');
   await fillField(page, 'Your post', 'The tap by the chapel works, and the water is ice cold.');
   await captureWithText(page, 'composer', 'New post');
-  await goOffline(page);
+  await setOnline(page, false);
   await pressButton(page, 'Post to the board');
   await captureWithText(page, 'board-queued', 'Waiting for signal');
   await pressButton(page, 'Delete post');
@@ -136,7 +136,7 @@ test('messages', async ({ openApp, admin }) => {
   await captureWithText(page, 'messages', 'Where are you sleeping tonight?');
   await pressButton(page, /Giulia/);
   await expect(findText(page, 'Save me a slice')).toBeVisible();
-  await goOffline(page);
+  await setOnline(page, false);
   await sendChatMessage(page, 'Zarautz, if my knees agree.');
   await captureWithText(page, 'conversation', 'Waiting for signal');
 });

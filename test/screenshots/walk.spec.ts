@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { DAY_MS, MINUTE_MS, type Coordinates } from '@vieira/core';
 import { buildDemoWalk } from '../../dev/seed/buildDemoWalk';
-import { seedAccount, seedWalk, type AdminClients } from '../../dev/seed/seedRecords';
+import { seedAccount, seedWalk } from '../../dev/seed/seedRecords';
 import { fillField, findText, pressButton, setAppTime } from '../e2e/support/actions';
 import { expect, test } from '../e2e/support/fixtures';
 import {
@@ -14,18 +14,10 @@ import {
   startStage,
 } from '../e2e/support/walking';
 import { createWalkLeg, generateFixes } from '../utils/generateFixes';
+import { seedAccountWithWalk } from '../utils/seedAccountWithWalk';
 import { captureScreen } from './captureScreen';
 
 const FERROL: Coordinates = [-8.242, 43.478];
-
-async function seedWalker(admin: AdminClients, walkedStageCount: number, firstStageOrder?: number) {
-  const account = await seedAccount(admin);
-  await seedWalk(
-    admin,
-    buildDemoWalk({ ownerId: account.userId, walkedStageCount, firstStageOrder }),
-  );
-  return account;
-}
 
 async function captureSheet(page: Page, buttonName: string | RegExp, name: string): Promise<void> {
   await pressButton(page, buttonName);
@@ -57,7 +49,8 @@ test('start walk', async ({ openApp, admin }) => {
 });
 
 test('recording', async ({ openApp, admin }) => {
-  const page = await openApp(await seedWalker(admin, 0));
+  const { account } = await seedAccountWithWalk(admin, { walkedStageCount: 0 });
+  const page = await openApp(account);
   await startStage(page);
   await simulateWalking(page, 10.4);
   await captureScreen(page, 'walk-recording');
@@ -69,7 +62,11 @@ test('recording', async ({ openApp, admin }) => {
 });
 
 test('interruptions', async ({ openApp, admin }) => {
-  const page = await openApp(await seedWalker(admin, 1, 21));
+  const { account } = await seedAccountWithWalk(admin, {
+    walkedStageCount: 1,
+    firstStageOrder: 21,
+  });
+  const page = await openApp(account);
   await openActiveWalk(page);
   await captureScreen(page, 'walk-between-stages');
   await minimizeActiveWalk(page);
@@ -105,7 +102,8 @@ test('planned walk and leaving the route', async ({ openApp, admin }) => {
 });
 
 test('ending', async ({ openApp, admin }) => {
-  const page = await openApp(await seedWalker(admin, 3));
+  const { account } = await seedAccountWithWalk(admin, { walkedStageCount: 3 });
+  const page = await openApp(account);
   await startStage(page);
   await simulateWalking(page, 17.5);
   await captureSheet(page, 'End stage', 'walk-end-stage');
@@ -140,7 +138,8 @@ test('existing walk', async ({ openApp, admin }) => {
 });
 
 test('stage of an earlier day', async ({ openApp, admin }) => {
-  const page = await openApp(await seedWalker(admin, 0));
+  const { account } = await seedAccountWithWalk(admin, { walkedStageCount: 0 });
+  const page = await openApp(account);
   await startStage(page);
   await simulateWalking(page, 6);
   await pressButton(page, 'Pause');

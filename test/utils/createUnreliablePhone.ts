@@ -1,63 +1,36 @@
 import { AppError } from '@vieira/core';
-import { noop } from 'es-toolkit';
 import type { Session } from '../../app/controllers/session/Session';
 import type { Services } from '../../app/services/Services';
 import type { TestServices } from './createTestServices';
+import { createWriteLimit, type WriteLimit } from './createWriteLimit';
+import { interceptSideEffects, type Interceptor } from './interceptSideEffects';
 import { startSession } from './startRuntime';
-
-type AsyncFunction<Args extends unknown[], Result> = (...args: Args) => Promise<Result>;
 
 /** The faults of one app process. Tests assign to these fields. */
 interface Faults {
-  /** The process is killed after this many more local writes or requests. */
-  remainingWriteCount: number;
+  /** Counts local writes and requests. */
+  writeLimit: WriteLimit;
   /** After this many more requests, one is held back on its way to the server. */
-  remainingPromptRequestCount: number;
-  /** Whether the app gives up on the held request instead of waiting for it. */
+  requestCountBeforeHold: number;
+  /** Whether the held request times out in the app. */
   isTimedOut: boolean;
 }
 
 /** Wraps `services` so that their writes obey `faults`. Held requests go to `heldRequests`. */
 function injectFaults(services: Services, faults: Faults, heldRequests: (() => void)[]): Services {
-  function wrapWrite<Args extends unknown[], Result>(write: AsyncFunction<Args, Result>) {
-    return (...args: Args) =>
-      faults.remainingWriteCount-- > 0 ? write(...args) : new Promise<Result>(noop);
-  }
-
-  function wrapRequest<Args extends unknown[], Result>(send: AsyncFunction<Args, Result>) {
-    return wrapWrite((...args: Args) => {
-      if (faults.remainingPromptRequestCount-- !== 0) return send(...args);
-      return new Promise<Result>((resolve, reject) => {
-        heldRequests.push(() => void send(...args).then(resolve, reject));
-        if (faults.isTimedOut) reject(new AppError('timeout', 'Simulated timeout'));
-      });
+  const holdRequest: Interceptor = (send) => {
+    if (faults.requestCountBeforeHold-- !== 0) return send();
+    return new Promise((resolve, reject) => {
+      heldRequests.push(() => void send().then(resolve, reject));
+      if (faults.isTimedOut) reject(new AppError('timeout', 'Simulated timeout'));
     });
-  }
-
-  const { storage, fileStore, recordBackend, mediaStore } = services;
-  return {
-    ...services,
-    storage: {
-      ...storage,
-      setItem: wrapWrite(storage.setItem),
-      multiRemove: wrapWrite(storage.multiRemove),
-    },
-    fileStore: {
-      ...fileStore,
-      writeFile: wrapWrite(fileStore.writeFile),
-      deleteFile: wrapWrite(fileStore.deleteFile),
-    },
-    recordBackend: {
-      ...recordBackend,
-      writeRecord: wrapRequest(recordBackend.writeRecord),
-      deleteRecord: wrapRequest(recordBackend.deleteRecord),
-    },
-    mediaStore: {
-      ...mediaStore,
-      upload: wrapRequest(mediaStore.upload),
-      remove: wrapRequest(mediaStore.remove),
-    },
   };
+
+  const { interceptCall } = faults.writeLimit;
+  return interceptSideEffects(services, {
+    interceptWrite: interceptCall,
+    interceptRequest: (send) => interceptCall(() => holdRequest(send)),
+  });
 }
 
 /** Launches a signed-in app whose process can be killed and whose requests can arrive late. */
@@ -66,8 +39,8 @@ export async function createUnreliablePhone(services: TestServices) {
 
   async function launchApp(): Promise<{ faults: Faults; session: Session }> {
     const faults = {
-      remainingWriteCount: Infinity,
-      remainingPromptRequestCount: Infinity,
+      writeLimit: createWriteLimit(),
+      requestCountBeforeHold: Infinity,
       isTimedOut: false,
     };
     return { faults, session: await startSession(injectFaults(services, faults, heldRequests)) };
@@ -77,11 +50,11 @@ export async function createUnreliablePhone(services: TestServices) {
     services,
     ...(await launchApp()),
     killApp() {
-      phone.faults.remainingWriteCount = 0;
+      phone.faults.writeLimit.remainingCount = 0;
       phone.session.runtime.stopRuntime();
     },
     async relaunchIfKilled() {
-      if (phone.faults.remainingWriteCount > 0) return;
+      if (phone.faults.writeLimit.remainingCount > 0) return;
       phone.killApp();
       Object.assign(phone, await launchApp());
     },

@@ -1,8 +1,7 @@
 import {
   buildCustomRouteFields,
-  EARTH_RADIUS_M,
   formatGpx,
-  RADIANS_PER_DEGREE,
+  METERS_PER_DEGREE,
   type Coordinates,
   type CustomRoute,
   type DefaultRouteNames,
@@ -10,7 +9,7 @@ import {
   type RouteDraft,
 } from '@vieira/core';
 
-const KM_PER_DEGREE = (EARTH_RADIUS_M * RADIANS_PER_DEGREE) / 1000;
+const KM_PER_DEGREE = METERS_PER_DEGREE / 1000;
 const RECORDING_START_TIME = Date.UTC(2026, 4, 1, 6);
 
 export const DEFAULT_ROUTE_NAMES: DefaultRouteNames = {

@@ -1,12 +1,10 @@
-import { catalog } from '@vieira/catalog';
 import type { Hostel, Route } from '@vieira/core';
+import { getCatalogRoute } from '../../dev/seed/getCatalogRoute';
 
 export const SARRIA_STAGE_ID = 'frances-29';
 
 export function getFrancesRoute(): Route {
-  const route = catalog.getRoute('frances');
-  if (!route) throw new Error('The catalog has no route "frances"');
-  return route;
+  return getCatalogRoute('frances');
 }
 
 /** Returns the Francés with only the given hostels, which by default list no opening dates. */

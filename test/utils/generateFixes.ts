@@ -1,19 +1,13 @@
 import {
-  addFixes,
-  createTracker,
   HOUR_MS,
   METERS_PER_DEGREE,
-  pauseTracker,
   RADIANS_PER_DEGREE,
   SECOND_MS,
-  splitTrackSegments,
-  summarizeTracker,
   type Coordinates,
   type LocationFix,
-  type TrackPoint,
 } from '@vieira/core';
+import { SARRIA } from '../../dev/landmarks';
 
-const SARRIA: Coordinates = [-7.4143, 42.7776];
 export const FIRST_FIX_TIMESTAMP = Date.UTC(2026, 4, 12, 6);
 
 /** Movement at a constant velocity. */
@@ -28,7 +22,7 @@ export interface Leg {
 }
 type LegOptions = Partial<Omit<Leg, 'durationMs'>>;
 
-interface FixOptions {
+export interface FixOptions {
   start?: Coordinates;
   startedAt?: number;
   intervalMs?: number;
@@ -116,23 +110,4 @@ export function generateFixes(legs: readonly Leg[], options: FixOptions = {}): L
     legStart = advanceFix(legStart, leg, leg.durationMs);
   }
   return fixes;
-}
-
-/** Runs a tracker over `batches` from start to finish. */
-export function trackBatches(batches: readonly (readonly LocationFix[])[]) {
-  let state = createTracker(0);
-  const points: TrackPoint[] = [];
-  for (const batch of batches) {
-    const update = addFixes(state, batch);
-    state = update.state;
-    points.push(...update.points);
-  }
-  const finished = pauseTracker(state);
-  points.push(...finished.points);
-  const segmentCount = splitTrackSegments(points).length;
-  return { ...summarizeTracker(finished.state), points, segmentCount };
-}
-
-export function trackLegs(legs: readonly Leg[], options: FixOptions = {}) {
-  return trackBatches([generateFixes(legs, options)]);
 }

@@ -1,5 +1,4 @@
 import { encode } from '@mapbox/polyline';
-import { catalog } from '@vieira/catalog';
 import {
   FETCHED_FORECAST_DAY_COUNT,
   getForecastCallable,
@@ -10,15 +9,16 @@ import {
 } from '@vieira/core';
 import { randomUUID } from 'node:crypto';
 import { createFakeForecastProvider } from '../../dev/functions/createFakeForecastProvider';
+import { getCatalogRoute } from '../../dev/seed/getCatalogRoute';
 import type { TestServices } from './createTestServices';
 
 export function getCatalogStage(
   routeId: string,
   stageOrder: number,
 ): { route: Route; stage: Stage } {
-  const route = catalog.getRoute(routeId);
-  const stage = route?.stages[stageOrder - 1];
-  if (!route || !stage) throw new Error(`The catalog has no stage ${routeId}-${stageOrder}`);
+  const route = getCatalogRoute(routeId);
+  const stage = route.stages[stageOrder - 1];
+  if (!stage) throw new Error(`The catalog has no stage ${routeId}-${stageOrder}`);
   return { route, stage };
 }
 

@@ -12,6 +12,8 @@ import {
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { buildDemoWalk } from '../../dev/seed/buildDemoWalk';
+import { buildEncouragement } from '../../dev/seed/buildEncouragement';
+import { buildPhoto, buildPlace } from './recordBuilders';
 
 const OWNER_ID = 'anna';
 const FIRST_DAY_AT = Date.UTC(2024, 4, 10, 8);
@@ -66,41 +68,22 @@ export function createEntry(dayNumber: number, changes: Partial<JournalEntry> = 
 }
 
 export function createPhoto(dayNumber: number): Photo {
-  const fields = createRecordFields();
-  return {
-    ...fields,
-    url: `https://example.com/media/${fields.id}`,
-    lon: null,
-    lat: null,
-    width: 1600,
-    height: 1200,
+  return buildPhoto(createWalk(), {
     date: getDateOfDay(dayNumber),
     takenAt: getTimeOnDay(dayNumber),
-  };
+  });
 }
 
 export function createPlace(dayNumber: number): Place {
-  return {
-    ...createRecordFields(),
-    name: 'Fountain by the oak',
-    type: 'water',
-    note: '',
-    lon: -7.49,
-    lat: 42.78,
+  return buildPlace(createWalk(), {
     date: getDateOfDay(dayNumber),
     createdAt: getTimeOnDay(dayNumber),
-  };
+  });
 }
 
 export function createEncouragement(sentAt: number): Encouragement {
-  return {
-    ...createRecordFields(),
-    inviteId: 'invite-1',
-    senderName: 'Mum',
-    text: 'So proud of you. Look after those feet!',
-    sentAt,
-    readAt: sentAt,
-  };
+  const text = 'So proud of you. Look after those feet!';
+  return buildEncouragement(createWalk(), { text, sentAt, readAt: sentAt });
 }
 
 export function createJournal(changes: Partial<WalkJournal> = {}): WalkJournal {

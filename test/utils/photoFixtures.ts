@@ -3,24 +3,18 @@ import { range } from 'es-toolkit';
 import { addPhotos } from '../../app/controllers/photos/addPhotos';
 import type { Session } from '../../app/controllers/session/Session';
 import { createPickedPhoto } from '../fakes/createFakePhotoServices';
+import { buildPhoto } from './recordBuilders';
 
 /** Returns uploaded photo records, spread evenly over the first `dayCount` days of `walk`. */
 export function buildPhotos(walk: Walk, photoCount: number, dayCount = 1): Photo[] {
   return range(photoCount).map((index) => {
     const takenAt = walk.createdAt + Math.floor((index * dayCount) / photoCount) * DAY_MS + index;
-    return {
+    return buildPhoto(walk, {
       id: `photo-${index}`,
-      ownerId: walk.ownerId,
       updatedAt: takenAt,
-      walkId: walk.id,
-      url: `https://media.invalid/photos.photo-${index}.image`,
-      lon: null,
-      lat: null,
-      width: 1600,
-      height: 1200,
       takenAt,
       date: getLocalDate(takenAt),
-    };
+    });
   });
 }
 

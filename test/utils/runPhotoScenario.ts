@@ -32,7 +32,7 @@ const stepArbitrary = fc.record({
   ),
   phoneIndex: fc.constantFrom(0, 1),
   /** Selects a record, or the number of writes before a fault. */
-  operand: fc.nat(7),
+  operand: fc.nat(11),
   isTimedOut: fc.boolean(),
   /** How far the step's work gets before the next step starts. */
   microtaskCount: fc.oneof(fc.nat(60), fc.nat(1000)),
@@ -100,9 +100,8 @@ function startStep(scenario: Scenario, { action, phoneIndex, operand, isTimedOut
     deleteWalk: () => deleteRecord('walks'),
     toggleOnline: () =>
       services.connectivity.setOnline(!services.connectivity.store.getState().isOnline),
-    scheduleKill: () => Object.assign(faults, { remainingWriteCount: operand }),
-    holdRequest: () =>
-      Object.assign(faults, { remainingPromptRequestCount: operand % 4, isTimedOut }),
+    scheduleKill: () => Object.assign(faults.writeLimit, { remainingCount: operand }),
+    holdRequest: () => Object.assign(faults, { requestCountBeforeHold: operand % 6, isTimedOut }),
     deliverRequests: () => phone.deliverHeldRequests(),
   };
   actions[action]();
@@ -113,8 +112,8 @@ async function settlePhones(phones: readonly UnreliablePhone[]): Promise<void> {
   await flushPromises();
   for (const phone of phones) {
     await phone.relaunchIfKilled();
-    phone.faults.remainingWriteCount = Infinity;
-    phone.faults.remainingPromptRequestCount = Infinity;
+    phone.faults.writeLimit.remainingCount = Infinity;
+    phone.faults.requestCountBeforeHold = Infinity;
     phone.services.connectivity.setOnline(true);
     await flushPromises();
   }

@@ -1,9 +1,10 @@
 import { createRuntime } from '../../app/controllers/runtime/createRuntime';
 import type { Runtime } from '../../app/controllers/runtime/Runtime';
 import type { Session } from '../../app/controllers/session/Session';
-import { completeSignIn } from '../../app/controllers/session/sessionLifecycle';
 import type { Services } from '../../app/services/Services';
 import { buildDemoWalk, type DemoWalk } from '../../dev/seed/buildDemoWalk';
+import { ensureSession } from './ensureSession';
+import { flushPromises } from './flushPromises';
 
 const runtimes: Runtime[] = [];
 
@@ -20,12 +21,16 @@ export async function startRuntime(services: Services): Promise<Runtime> {
 }
 
 /** Launches the app and returns its stored session, or else signs in through the fake. */
-export async function startSession(services: Services, displayName = 'Anna'): Promise<Session> {
-  const runtime = await startRuntime(services);
-  const { session } = runtime.sessionStore.getState();
-  if (session) return session;
-  const email = `${displayName.toLowerCase()}@example.com`;
-  return completeSignIn(runtime, await services.auth.signInWithCustomToken(email), displayName);
+export async function startSession(services: Services, displayName?: string): Promise<Session> {
+  return ensureSession(await startRuntime(services), displayName);
+}
+
+/** Stops the app of `session`, launches it again and lets its startup work finish. */
+export async function relaunchApp({ runtime, services }: Session): Promise<Session> {
+  runtime.stopRuntime();
+  const session = await startSession(services);
+  await flushPromises();
+  return session;
 }
 
 /** Adds a walk and its stage logs to the session's records. */

@@ -5,7 +5,7 @@ import { planWalk, startRecording } from '../../app/controllers/walk/walkLifecyc
 import type { TestServices } from './createTestServices';
 import { getFrancesRoute, SARRIA_STAGE_ID } from './francesRoute';
 
-export const ENDING: StageEnding = {
+export const STAGE_ENDING: StageEnding = {
   overnightPlace: 'Casa Ana',
   endName: 'Ferreiros',
   finishesWalk: false,

@@ -24,4 +24,26 @@ export function StatRow({ stats }: StatRowProps) {
   );
 }
 
+interface GradientStatRowProps extends StatRowProps {
+  valueVariant: 'heading' | 'section';
+}
+
+/** White figures for a gradient, spread from edge to edge. */
+export function GradientStatRow({ stats, valueVariant }: GradientStatRowProps) {
+  return (
+    <Row wrap justify="space-between">
+      {stats.map(({ value, label }) => (
+        <View key={label} accessible>
+          <AppText variant={valueVariant} color="onPrimary">
+            {value}
+          </AppText>
+          <AppText variant="small" color="onPrimary">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({ stat: { flexGrow: 1 } });

@@ -48,7 +48,7 @@ function RouteDownloadSheet({ route, isOpen, onClose }: DownloadMapsSheetProps) 
   async function startDownload(options: { allowsMobileData: boolean }): Promise<void> {
     await queueRegion(runtime, route, { ...(isSection ? sectionRange : wholeRange), ...options });
     // The Map tab then opens on the route that works offline.
-    if (!currentWalk) await saveRouteSelection(runtime, { routeId: route.id, walkId: null });
+    if (!currentWalk) saveRouteSelection(runtime, { routeId: route.id, walkId: null });
     openDownloads();
   }
 

@@ -6,7 +6,7 @@ import { SPACING } from '../../constants/theme';
 import type { LocalizedWalkSummary } from '../../hooks/journal/useWalkSummary';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
-import { AppText, Row } from '../Common';
+import { AppText, GradientStatRow, Row } from '../Common';
 import { CoverCaption } from '../Covers/CoverCaption';
 import { ScallopMark } from '../Covers/ScallopMark';
 import { getTrackOutline } from '../Journal/getTrackOutline';
@@ -62,18 +62,7 @@ export function ShareCard({ walk, stageLogs, summary }: ShareCardProps) {
             />
           </View>
         )}
-        <Row wrap justify="space-between">
-          {figures.map(({ value, label }) => (
-            <View key={label} accessible>
-              <AppText variant="heading" color="onPrimary">
-                {value}
-              </AppText>
-              <AppText variant="small" color="onPrimary">
-                {label}
-              </AppText>
-            </View>
-          ))}
-        </Row>
+        <GradientStatRow stats={figures} valueVariant="heading" />
         <Row gap="xs">
           <AppText variant="smallStrong" color="onPrimary" style={styles.dates}>
             {summary.dateRange}

@@ -1,8 +1,7 @@
 import type { StageLog } from '@vieira/core';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
-import { AppText, GradientCard, Row } from '../Common';
+import { AppText, GradientCard, GradientStatRow } from '../Common';
 import { formatPace } from './formatStopwatch';
 
 export function StageTotals({ stageLog: { km, durationMs, ascentM } }: { stageLog: StageLog }) {
@@ -18,18 +17,7 @@ export function StageTotals({ stageLog: { km, durationMs, ascentM } }: { stageLo
       <AppText variant="display" color="onPrimary">
         {formatKm(km)}
       </AppText>
-      <Row wrap justify="space-between">
-        {stats.map(({ value, label }) => (
-          <View key={label} accessible>
-            <AppText variant="section" color="onPrimary">
-              {value}
-            </AppText>
-            <AppText variant="small" color="onPrimary">
-              {label}
-            </AppText>
-          </View>
-        ))}
-      </Row>
+      <GradientStatRow stats={stats} valueVariant="section" />
     </GradientCard>
   );
 }

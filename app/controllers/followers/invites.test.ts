@@ -2,6 +2,7 @@ import { AppError, issueFollowLinkCallable } from '@vieira/core';
 import { noop } from 'es-toolkit';
 import { createTestServices } from '../../../test/utils/createTestServices';
 import { flushPromises } from '../../../test/utils/flushPromises';
+import { buildIssuedInvite } from '../../../test/utils/recordBuilders';
 import { addWalk, startSession } from '../../../test/utils/startRuntime';
 import { uploadRecordOperation } from '../sync/uploadRecord';
 import { issueFollowLink } from './invites';
@@ -24,14 +25,7 @@ it('waits for the upload of the walk but not for bulk uploads', async () => {
   });
   functionClient.setHandler(issueFollowLinkCallable, (request) => ({
     url: 'https://vieira.example/follow/token',
-    invite: {
-      ...request,
-      ownerId: session.userId,
-      status: 'active' as const,
-      createdAt: 1,
-      updatedAt: 1,
-      lastOpenedAt: null,
-    },
+    invite: buildIssuedInvite(session.userId, request),
   }));
   expect(recordBackend.listRecords('walks')).toEqual([]);
 

@@ -1,7 +1,7 @@
 import { MAX_ENTRY_LENGTH } from '@vieira/core';
 import { createTestServices } from '../../../test/utils/createTestServices';
 import { createEntry, createWalk } from '../../../test/utils/journalFixtures';
-import { startSession } from '../../../test/utils/startRuntime';
+import { relaunchApp, startSession } from '../../../test/utils/startRuntime';
 import type { Session } from '../session/Session';
 import { deleteWalk } from './deleteWalk';
 import { openEntryDraft } from './entryDrafts';
@@ -28,8 +28,7 @@ describe('a new entry', () => {
   it('keeps its draft across a restart, even over the length limit', async () => {
     const content = { ...CONTENT, text: 'a'.repeat(MAX_ENTRY_LENGTH + 1) };
     await (await openNewEntry()).storeDraft(content);
-    session.runtime.stopRuntime();
-    session = await startSession(session.services);
+    session = await relaunchApp(session);
     expect(await openNewEntry()).toMatchObject({ initialContent: content, isRestored: true });
   });
 

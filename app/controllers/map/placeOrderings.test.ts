@@ -5,7 +5,9 @@ import {
   type FakeRecordBackend,
 } from '../../../test/fakes/createFakeRecordBackend';
 import { createTestServices, type TestServices } from '../../../test/utils/createTestServices';
+import { createWriteLimit } from '../../../test/utils/createWriteLimit';
 import { flushPromises } from '../../../test/utils/flushPromises';
+import { interceptSideEffects } from '../../../test/utils/interceptSideEffects';
 import { startSession } from '../../../test/utils/startRuntime';
 import { addPlace } from './places';
 
@@ -15,8 +17,8 @@ const stepArbitrary = fc.record({
   phoneName: fc.constantFrom('first', 'second'),
   action: fc.constantFrom('add', 'edit', 'delete', 'toggleNetwork'),
   placeIndex: fc.nat(1),
-  /** The app is killed after this many writes to storage or the server, and launched again. */
-  writeCountBeforeKill: fc.option(fc.nat(4), { freq: 2 }),
+  /** The app is killed after this many local writes or requests, and launched again. */
+  writeCountBeforeKill: fc.option(fc.nat(5), { freq: 2 }),
 });
 type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 25, size: 'max' });
@@ -29,33 +31,17 @@ function createPlaceId(): string {
   return `place-${placeCount}`;
 }
 
-/** Launches an app whose writes never settle once `writeBudget` is spent, as after a kill. */
+/** Launches an app whose writes never settle once `writeLimit` is reached, as after a kill. */
 async function launchApp(services: TestServices) {
-  const { storage, recordBackend } = services;
-  const writeBudget = { remainingCount: Infinity };
-  function limitWrites<Parameters extends unknown[]>(
-    write: (...parameters: Parameters) => Promise<void>,
-  ) {
-    return (...parameters: Parameters) => {
-      writeBudget.remainingCount -= 1;
-      return writeBudget.remainingCount < 0 ? new Promise<void>(noop) : write(...parameters);
-    };
-  }
-  const session = await startSession({
-    ...services,
-    storage: {
-      ...storage,
-      setItem: limitWrites(storage.setItem),
-      multiRemove: limitWrites(storage.multiRemove),
-    },
-    recordBackend: {
-      ...recordBackend,
-      writeRecord: limitWrites(recordBackend.writeRecord),
-      deleteRecord: limitWrites(recordBackend.deleteRecord),
-    },
-  });
+  const writeLimit = createWriteLimit();
+  const session = await startSession(
+    interceptSideEffects(services, {
+      interceptWrite: writeLimit.interceptCall,
+      interceptRequest: writeLimit.interceptCall,
+    }),
+  );
   await flushPromises();
-  return { session, writeBudget };
+  return { session, writeLimit };
 }
 
 async function createPhone(recordBackend: FakeRecordBackend) {
@@ -93,7 +79,7 @@ async function createPhone(recordBackend: FakeRecordBackend) {
   }
 
   async function runStep(step: Step): Promise<void> {
-    app.writeBudget.remainingCount = step.writeCountBeforeKill ?? Infinity;
+    app.writeLimit.remainingCount = step.writeCountBeforeKill ?? Infinity;
     await Promise.race([runAction(step), flushPromises()]);
     await flushPromises();
     if (step.writeCountBeforeKill === null) return;

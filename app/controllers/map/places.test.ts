@@ -1,10 +1,8 @@
 import type { Coordinates, Walk } from '@vieira/core';
+import { MADRID, SARRIA } from '../../../dev/landmarks';
 import { createTestServices } from '../../../test/utils/createTestServices';
 import { addWalk, startSession } from '../../../test/utils/startRuntime';
 import { addPlace } from './places';
-
-const SARRIA: Coordinates = [-7.414, 42.777];
-const MADRID: Coordinates = [-3.704, 40.417];
 
 async function addPlaceWithWalk(status: Walk['status'], coordinates: Coordinates) {
   const session = await startSession(createTestServices());

@@ -45,7 +45,7 @@ async function failDownload(): Promise<void> {
   await finishDownloads();
 }
 
-async function restartApp(): Promise<void> {
+async function relaunchRuntime(): Promise<void> {
   runtime.stopRuntime();
   runtime = await startRuntime(services);
 }
@@ -66,7 +66,7 @@ it('downloads one region at a time', async () => {
 it('resumes after a restart without downloading a finished pack again', async () => {
   await startPartialDownload();
   const downloadPack = jest.spyOn(services.offlineMaps, 'downloadPack');
-  await restartApp();
+  await relaunchRuntime();
   await finishDownloads();
   expect(listStatuses()).toEqual(['ready']);
   expect(downloadPack).toHaveBeenCalledTimes(2);
@@ -102,7 +102,7 @@ describe('after changing to mobile data', () => {
   });
 
   it('stays paused after a restart', async () => {
-    await restartApp();
+    await relaunchRuntime();
     await finishDownloads();
     expect(listStatuses()).toEqual(['queued']);
   });
@@ -175,7 +175,7 @@ describe('deleting a region', () => {
       .mockRejectedValueOnce(new Error('Database is locked'));
     await deleteRegion(runtime, 'primitivo-1-1');
     await finishDownloads();
-    await restartApp();
+    await relaunchRuntime();
     await finishDownloads();
     expect(await services.offlineMaps.listPacks()).toEqual([]);
   });
@@ -200,7 +200,7 @@ it('refuses a region over the tile pack limit', async () => {
 it('lists no packs until the app is first in the foreground', async () => {
   const listPacks = jest.spyOn(services.offlineMaps, 'listPacks');
   services.device.setForeground(false);
-  await restartApp();
+  await relaunchRuntime();
   expect(listPacks).not.toHaveBeenCalled();
   services.device.setForeground(true);
   expect(listPacks).toHaveBeenCalledTimes(1);

@@ -3,7 +3,7 @@ import { createPickedPhoto, UNREADABLE_PHOTO } from '../../../test/fakes/createF
 import { createTestServices, type TestServices } from '../../../test/utils/createTestServices';
 import { flushPromises } from '../../../test/utils/flushPromises';
 import { addLibraryPhoto } from '../../../test/utils/photoFixtures';
-import { addWalk, startSession } from '../../../test/utils/startRuntime';
+import { addWalk, relaunchApp, startSession } from '../../../test/utils/startRuntime';
 import type { PhotoSource } from '../../services/photos/PhotoPicker';
 import type { Session } from '../session/Session';
 import { addPhotos } from './addPhotos';
@@ -33,12 +33,6 @@ function setPosition(ageMs: number): void {
   session.positionStore.setState({
     position: { walkId, coordinates: [-7.6, 42.8], kmAlong: 690, offsetM: 0, recordedAt },
   });
-}
-
-async function relaunchApp(): Promise<void> {
-  session.runtime.stopRuntime();
-  session = await startSession(services);
-  await flushPromises();
 }
 
 describe('addPhotos', () => {
@@ -83,7 +77,7 @@ describe('recovery after Android destroys the activity', () => {
   it('saves the picked photo at the next launch', async () => {
     await pickPhotos(session, { collection: 'photos', walkId, source: 'camera' });
     services.photoPicker.pendingPhotos = [createPickedPhoto()];
-    await relaunchApp();
+    session = await relaunchApp(session);
     expect(session.records.photos.listRecords()).toMatchObject([{ walkId }]);
   });
 
@@ -103,7 +97,7 @@ describe('local files', () => {
     services.connectivity.setOnline(false);
     const photoId = await addLibraryPhoto(session, walkId);
     services.storage.values.set(`users/anna/records/photos/${photoId}`, '{truncated');
-    await relaunchApp();
+    session = await relaunchApp(session);
     expect(services.fileStore.files.size).toBe(2);
   });
 

@@ -1,7 +1,7 @@
 import { createRefusal, PURCHASE_REFUSAL_REASONS, verifyPurchaseCallable } from '@vieira/core';
 import { createTestServices, type TestServices } from '../../../test/utils/createTestServices';
 import { flushPromises } from '../../../test/utils/flushPromises';
-import { startSession } from '../../../test/utils/startRuntime';
+import { relaunchApp, startSession } from '../../../test/utils/startRuntime';
 import type { Session } from '../session/Session';
 import { purchaseProduct, restorePurchases } from './purchases';
 
@@ -21,17 +21,11 @@ function acceptReceipts(): void {
   }));
 }
 
-async function restartApp(): Promise<void> {
-  session.runtime.stopRuntime();
-  session = await startSession(services);
-  await flushPromises();
-}
-
 it('keeps a purchased route unlocked after an offline restart', async () => {
   acceptReceipts();
   await purchaseProduct(session, 'route.le_puy');
   services.connectivity.setOnline(false);
-  await restartApp();
+  session = await relaunchApp(session);
   expect(getEntitlements()).toEqual(['route.le_puy']);
 });
 
@@ -55,7 +49,7 @@ it.each(PURCHASE_REFUSAL_REASONS)("reports the server's refusal %s", async (reas
 it('completes an unverified purchase at the next start', async () => {
   expect(await purchaseProduct(session, 'unlimited')).toBe('unverified');
   acceptReceipts();
-  await restartApp();
+  session = await relaunchApp(session);
   expect(getEntitlements()).toEqual(['unlimited']);
 });
 

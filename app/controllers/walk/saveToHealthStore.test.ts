@@ -1,12 +1,12 @@
 import { decodeTrack, SECOND_MS } from '@vieira/core';
 import { flushPromises } from '../../../test/utils/flushPromises';
 import { startWalker, type Walker } from '../../../test/utils/startWalker';
-import { ENDING } from '../../../test/utils/walkFixtures';
+import { STAGE_ENDING } from '../../../test/utils/walkFixtures';
 import { saveToHealthStore } from './saveToHealthStore';
 import { endStage } from './walkLifecycle';
 
 async function endAndGetStageLog({ session, walkId, listStageLogs }: Walker) {
-  await endStage(session, walkId, ENDING);
+  await endStage(session, walkId, STAGE_ENDING);
   await flushPromises();
   const [stageLog] = listStageLogs();
   if (!stageLog) throw new Error(`Walk ${walkId} has no stage log`);

@@ -2,7 +2,7 @@ import { MINUTE_MS, type Walk } from '@vieira/core';
 import { flushPromises } from '../../../test/utils/flushPromises';
 import { serveForecasts } from '../../../test/utils/guideFixtures';
 import { startWalker, type Walker } from '../../../test/utils/startWalker';
-import { ENDING } from '../../../test/utils/walkFixtures';
+import { STAGE_ENDING } from '../../../test/utils/walkFixtures';
 import { changeLanguage } from '../runtime/language';
 import { signOut } from '../session/sessionLifecycle';
 import { getLocationAccessStore } from './locationAccess';
@@ -21,7 +21,7 @@ async function editOnOtherPhone({ services, getWalk }: Walker, changes: Partial<
 describe('the location task', () => {
   it.each<[string, (walker: Walker) => Promise<void>]>([
     ['a pause', ({ session }) => pauseWalk(session)],
-    ['the end of a stage', ({ session, walkId }) => endStage(session, walkId, ENDING)],
+    ['the end of a stage', ({ session, walkId }) => endStage(session, walkId, STAGE_ENDING)],
     ['a discarded stage', ({ session, walkId }) => discardStage(session, walkId)],
     ['the end of the walk', ({ session, walkId }) => finishWalk(session, walkId)],
     [
@@ -97,7 +97,7 @@ describe('changes on another phone', () => {
     const walker = await startWalker(1);
     const openStage = { id: 'other-stage', date: '2027-05-11', km: 4 };
     await editOnOtherPhone(walker, { openStage });
-    await endStage(walker.session, walker.walkId, ENDING);
+    await endStage(walker.session, walker.walkId, STAGE_ENDING);
     expect(walker.getWalk()?.openStage).toEqual(openStage);
   });
 });
@@ -113,7 +113,7 @@ it('has the stage, paused, at the sign-in after a sign-out', async () => {
 it('prefetches forecasts when the signal returns between stages', async () => {
   const { services, session, walkId } = await startWalker(1);
   services.connectivity.setOnline(false);
-  await endStage(session, walkId, ENDING);
+  await endStage(session, walkId, STAGE_ENDING);
   await flushPromises();
   const requestedStageIds = serveForecasts(services);
   services.connectivity.setOnline(true);

@@ -8,12 +8,13 @@ import {
 } from '@vieira/core';
 import { range } from 'es-toolkit';
 import { createTestServices } from '../../../test/utils/createTestServices';
+import { createWriteLimit } from '../../../test/utils/createWriteLimit';
 import { flushPromises } from '../../../test/utils/flushPromises';
+import { getFrancesRoute } from '../../../test/utils/francesRoute';
 import { createWalkLeg, generateFixes } from '../../../test/utils/generateFixes';
 import { startSession } from '../../../test/utils/startRuntime';
 import { startWalker } from '../../../test/utils/startWalker';
-import { getFrancesRoute } from '../../../test/utils/francesRoute';
-import { ENDING, startFrancesWalk } from '../../../test/utils/walkFixtures';
+import { STAGE_ENDING, startFrancesWalk } from '../../../test/utils/walkFixtures';
 import { editOvernightStop } from './editOvernightStop';
 import {
   discardStage,
@@ -47,10 +48,10 @@ describe('startRecording', () => {
 
   it('starts the next stage where the last one ended', async () => {
     const { session, walkId, getStage, listStageLogs } = await startWalker(3);
-    await endStage(session, walkId, ENDING);
+    await endStage(session, walkId, STAGE_ENDING);
     await startRecording(session, walkId);
     expect(getStage()).toMatchObject({
-      startName: ENDING.endName,
+      startName: STAGE_ENDING.endName,
       startKm: listStageLogs()[0]?.endKm,
     });
   });
@@ -70,7 +71,7 @@ describe('pauseWalk', () => {
     services.clock.advanceTime(HOUR_MS);
     await startRecording(session, walkId);
     await walkDistance(1);
-    await endStage(session, walkId, ENDING);
+    await endStage(session, walkId, STAGE_ENDING);
 
     const [stageLog] = listStageLogs();
     expect(stageLog?.km).toBeCloseTo(2, 1);
@@ -82,7 +83,10 @@ describe('pauseWalk', () => {
 describe('endStage', () => {
   it('logs the stage once when it is called twice', async () => {
     const { session, walkId, listStageLogs } = await startWalker(1);
-    await Promise.all([endStage(session, walkId, ENDING), endStage(session, walkId, ENDING)]);
+    await Promise.all([
+      endStage(session, walkId, STAGE_ENDING),
+      endStage(session, walkId, STAGE_ENDING),
+    ]);
     expect(listStageLogs()).toMatchObject([{ overnightPlace: 'Casa Ana', stageId: null }]);
   });
 
@@ -91,7 +95,7 @@ describe('endStage', () => {
     [true, 'finished'],
   ])('with finishesWalk %s leaves the walk %s', async (finishesWalk, status) => {
     const { session, walkId, getWalk } = await startWalker(1);
-    await endStage(session, walkId, { ...ENDING, finishesWalk });
+    await endStage(session, walkId, { ...STAGE_ENDING, finishesWalk });
     expect(getWalk()).toMatchObject({ status, openStage: null });
   });
 
@@ -102,12 +106,10 @@ describe('endStage', () => {
       const { storage, connectivity } = walker.services;
       connectivity.setOnline(false);
       const { setItem, multiRemove } = storage;
-      let remainingCount = writeCount;
-      const writeUntilCrash = (write: () => Promise<void>) =>
-        remainingCount-- > 0 ? write() : new Promise<void>(() => undefined);
-      storage.setItem = (key, value) => writeUntilCrash(() => setItem(key, value));
-      storage.multiRemove = (keys) => writeUntilCrash(() => multiRemove(keys));
-      void endStage(walker.session, walker.walkId, ENDING);
+      const { interceptCall } = createWriteLimit(writeCount);
+      storage.setItem = (key, value) => interceptCall(() => setItem(key, value));
+      storage.multiRemove = (keys) => interceptCall(() => multiRemove(keys));
+      void endStage(walker.session, walker.walkId, STAGE_ENDING);
       await flushPromises();
 
       Object.assign(storage, { setItem, multiRemove });
@@ -120,7 +122,7 @@ describe('endStage', () => {
 
   it('keeps the position between stages across a relaunch', async () => {
     const walker = await startWalker(3);
-    await endStage(walker.session, walker.walkId, ENDING);
+    await endStage(walker.session, walker.walkId, STAGE_ENDING);
     await walker.relaunchApp();
     const { position } = walker.session.positionStore.getState();
     expect(position?.kmAlong).toBeCloseTo(walker.listStageLogs()[0]?.endKm ?? 0, 1);
@@ -134,7 +136,7 @@ describe('endStage', () => {
     for (let day = 0; day < 35; day++) {
       await startRecording(session, walkId);
       await services.location.replayFixes(fixes);
-      await endStage(session, walkId, ENDING);
+      await endStage(session, walkId, STAGE_ENDING);
       services.clock.advanceTime(DAY_MS);
     }
     await flushPromises();
@@ -168,7 +170,7 @@ describe('finishWalk', () => {
 describe('editOvernightStop', () => {
   it("moves the latest day's end and the walk's progress to a distant town", async () => {
     const { session, walkId, getWalk, listStageLogs } = await startWalker(1);
-    await endStage(session, walkId, ENDING);
+    await endStage(session, walkId, STAGE_ENDING);
     for (const stageLog of listStageLogs())
       await editOvernightStop(session, stageLog, 'Portomarín');
     expect(listStageLogs()).toMatchObject([{ endName: 'Portomarín' }]);
@@ -186,7 +188,7 @@ describe('discardStage', () => {
 
   it('returns the progress and the position to the end of the previous stage', async () => {
     const { session, walkId, getWalk, walkDistance } = await startWalker(1);
-    await endStage(session, walkId, ENDING);
+    await endStage(session, walkId, STAGE_ENDING);
     const kmAlong = getWalk()?.progress?.kmAlong ?? 0;
     await startRecording(session, walkId);
     await walkDistance(2);

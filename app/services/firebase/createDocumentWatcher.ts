@@ -1,4 +1,4 @@
-import { AppError } from '@vieira/core';
+import type { AppError } from '@vieira/core';
 import type { Query } from 'firebase/firestore';
 import type * as z from 'zod';
 import { watchQuery } from './watchQuery';

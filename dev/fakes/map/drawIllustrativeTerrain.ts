@@ -1,5 +1,4 @@
-import { clamp } from 'es-toolkit';
-
+import { getTerrainColor } from './getTerrainColor';
 import { interpolateLinear, sampleHeight } from './terrainNoise';
 
 export interface Tile {
@@ -18,8 +17,6 @@ const HILLS_PER_TILE = { overview: 7, fixedScale: 3.5 };
 const CONTOUR_MIN_ZOOM = 10;
 const CONTOUR_INTERVAL = 0.06;
 const SHADE_STRENGTH = 24;
-const LOWLAND_RGB = [200, 224, 178] as const;
-const HIGHLAND_RGB = [235, 232, 203] as const;
 
 function getHillsPerTile(zoom: number): number {
   return Math.min(
@@ -51,11 +48,11 @@ function renderHillshade(getHeight: HeightGrid, zoom: number): ImageData {
       const height = getHeight(column, row);
       const slope = (getHeight(column + 1, row + 1) - height) * shadeScale;
       const shade = slope > 0 ? slope / 2.5 : slope;
-      const tint = clamp((height - 0.25) * 1.6, 0, 1);
+      const [red, green, blue] = getTerrainColor(height);
       const offset = (row * CELL_COUNT + column) * 4;
-      data[offset] = interpolateLinear(LOWLAND_RGB[0], HIGHLAND_RGB[0], tint) + shade;
-      data[offset + 1] = interpolateLinear(LOWLAND_RGB[1], HIGHLAND_RGB[1], tint) + shade * 0.9;
-      data[offset + 2] = interpolateLinear(LOWLAND_RGB[2], HIGHLAND_RGB[2], tint) + shade * 0.7;
+      data[offset] = red + shade;
+      data[offset + 1] = green + shade * 0.9;
+      data[offset + 2] = blue + shade * 0.7;
       data[offset + 3] = 255;
     }
   }

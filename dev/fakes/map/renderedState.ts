@@ -1,7 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import type { Feature, Position } from 'geojson';
 import type { Map as MapLibreMap } from 'maplibre-gl';
-
 import { pointFeatureSchema } from '../../../app/services/map/overlayFeatures';
 import { OVERLAY_LAYERS, type OverlaySourceId } from '../../../app/services/map/overlayLayers';
 import { PIN_SIZE } from '../../../app/services/map/pinStyles';
@@ -64,8 +63,5 @@ export function readRenderedState(map: MapLibreMap): DOMStringMap {
     mapBasemap: getBasemapCoverage(map),
     mapLineCount: String(new Set(lineIds).size),
     mapPins: JSON.stringify(listRenderedPoints(map, ['pins', 'highlightedPins'])),
-    mapMarkers: JSON.stringify(listRenderedPoints(map, ['markers'])),
-    mapPosition: String(queryOverlays(map, ['position']).length > 0),
-    mapZoom: map.getZoom().toFixed(2),
   };
 }

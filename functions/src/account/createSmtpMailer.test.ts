@@ -1,19 +1,16 @@
-import { once } from 'node:events';
-import { createServer, type AddressInfo, type Server } from 'node:net';
+import { createServer } from 'node:net';
 import { createInterface } from 'node:readline';
+import { listenOnLoopback } from '../../../test/utils/listenOnLoopback';
 import { buildSignInMail } from './buildSignInMail';
 import { createSmtpMailer } from './createSmtpMailer';
 
 const MAIL = { to: 'anna@example.com', subject: 'Subject', text: 'Text' };
-let server: Server;
-
-afterEach(() => void server.close());
 
 /** Starts a loopback SMTP server. Returns a mailer for it and every line that it receives. */
 async function startSmtpServer(recipientReply = '250 OK') {
   const replies: Partial<Record<string, string>> = { RCPT: recipientReply, DATA: '354 Continue' };
   const lines: string[] = [];
-  server = createServer((socket) => {
+  const server = createServer((socket) => {
     let isReadingData = false;
     socket.write('220 Ready\r\n');
     createInterface({ input: socket, crlfDelay: Infinity }).on('line', (line) => {
@@ -23,8 +20,7 @@ async function startSmtpServer(recipientReply = '250 OK') {
       socket.write(`${replies[line.slice(0, 4)] ?? '250 OK'}\r\n`);
     });
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const url = `smtp://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const url = `smtp://${await listenOnLoopback(server)}`;
   const getSetting = (name: string) => (name === 'SMTP_URL' ? url : 'Vieira <code@vieira.example>');
   return { mailer: createSmtpMailer({ getSetting }), lines };
 }

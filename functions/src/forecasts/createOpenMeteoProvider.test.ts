@@ -1,7 +1,6 @@
 import { noop } from 'es-toolkit';
-import { once } from 'node:events';
-import { createServer, type Server, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { createServer, type ServerResponse } from 'node:http';
+import { listenOnLoopback } from '../../../test/utils/listenOnLoopback';
 import { createOpenMeteoProvider } from './createOpenMeteoProvider';
 
 const DAILY = {
@@ -12,18 +11,13 @@ const DAILY = {
   precipitation_sum: [0, null],
 };
 
-let server: Server;
-
-afterEach(() => server.close().closeAllConnections());
-
 async function startProvider(respond: (response: ServerResponse) => void, timeoutMs?: number) {
   const queries: Record<string, string>[] = [];
-  server = createServer((request, response) => {
+  const server = createServer((request, response) => {
     queries.push(Object.fromEntries(new URLSearchParams(request.url?.split('?')[1])));
     respond(response);
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1/forecast?apikey=key`;
+  });
+  const url = `http://${await listenOnLoopback(server)}/v1/forecast?apikey=key`;
   const provider = createOpenMeteoProvider({ getSetting: () => url, timeoutMs });
   return { queries, fetchDays: () => provider.fetchDays([-7.62, 42.81], 2) };
 }

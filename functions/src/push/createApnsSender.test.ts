@@ -2,11 +2,10 @@ import { MINUTE_MS, type PushToken } from '@vieira/core';
 import { noop } from 'es-toolkit';
 import { importSPKI, jwtVerify } from 'jose';
 import { generateKeyPairSync } from 'node:crypto';
-import { once } from 'node:events';
 import { createServer, type Http2ServerResponse, type IncomingHttpHeaders } from 'node:http2';
-import type { AddressInfo } from 'node:net';
 import { json as readJson } from 'node:stream/consumers';
 import { createFakeClock } from '../../../dev/fakes/createFakeClock';
+import { listenOnLoopback } from '../../../test/utils/listenOnLoopback';
 import { createApnsSender } from './createApnsSender';
 
 const MESSAGE = { title: 'Jonas', body: 'Hi', payload: { pairId: 'pair' } };
@@ -14,12 +13,6 @@ const { privateKey, publicKey } = generateKeyPairSync('ec', {
   namedCurve: 'P-256',
   privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
   publicKeyEncoding: { type: 'spki', format: 'pem' },
-});
-
-const servers: ReturnType<typeof createServer>[] = [];
-
-afterEach(() => {
-  for (const server of servers.splice(0)) server.close();
 });
 
 async function startServer(respond: (response: Http2ServerResponse) => void) {
@@ -30,9 +23,7 @@ async function startServer(respond: (response: Http2ServerResponse) => void) {
       respond(response);
     }, noop);
   });
-  servers.push(server);
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  return { requests, origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}` };
+  return { requests, origin: `http://${await listenOnLoopback(server)}` };
 }
 
 async function startApns(

@@ -45,3 +45,37 @@ export function setAppTime(page: Page, timestamp: number): Promise<void> {
     window.vieira.runtime.deviceStore.setState({ isForeground: true });
   }, timestamp);
 }
+
+/** Sets the connectivity that the app sees. */
+export function setOnline(page: Page, isOnline: boolean): Promise<void> {
+  return page.evaluate((value) => window.vieira.services.connectivity.setOnline(value), isOnline);
+}
+
+/** Cuts the browser's network too, which stops a request that bypasses the app's services. */
+export async function setAirplaneMode(page: Page, isEnabled: boolean): Promise<void> {
+  await page.context().setOffline(isEnabled);
+  await setOnline(page, !isEnabled);
+}
+
+/** Presses the button that opens a file picker, and picks `files`. */
+export async function pickFiles(
+  page: Page,
+  buttonName: string | RegExp,
+  files: { name: string; mimeType: string; buffer: Buffer }[],
+): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
+  ]);
+  await fileChooser.setFiles(files);
+}
+
+/** Starts as a guest on any tab and ends on the code form. */
+export async function requestCode(page: Page, email: string): Promise<void> {
+  await selectTab(page, 'Profile');
+  await pressButton(page, 'Sign in');
+  await pressButton(page, 'Email me a code');
+  await fillField(page, 'Email', email);
+  await pressButton(page, 'Send code');
+  await expect(findText(page, 'We sent a code')).toBeVisible();
+}

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { pressButton } from './actions';
 
 /** Opens the stage of the Francés that ends in `endName`, starting from the Routes tab. */
@@ -16,4 +16,15 @@ export async function dragAlongProfile(page: Page, fraction: number): Promise<vo
   await page.mouse.down();
   await page.mouse.move(box.x + box.width * fraction, box.y + 20, { steps: 5 });
   await page.mouse.up();
+}
+
+/** Scrolls the Routes tab until its virtualized list renders the card, then presses it. */
+export async function pressRouteCard(page: Page, name: RegExp): Promise<void> {
+  const card = page.getByRole('button', { name });
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    await expect(card).toBeVisible({ timeout: 500 });
+  }).toPass();
+  await card.click();
 }

@@ -1,14 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { fillField, pressButton, selectTab } from './actions';
-
-/** Starts on any tab, for an account whose one walk is on the Francés. */
-export async function openWalkJournal(page: Page): Promise<void> {
-  await selectTab(page, 'Journal');
-  await page
-    .getByRole('button', { name: /Camino Francés/ })
-    .first()
-    .click();
-}
+import { fillField, pressButton } from './actions';
+import { openWalkJournal } from './journal';
 
 export async function openFollowersScreen(page: Page): Promise<void> {
   await openWalkJournal(page);

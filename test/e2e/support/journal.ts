@@ -28,11 +28,8 @@ export async function seedFullJournal(
   return demoWalk;
 }
 
-/** From any tab, opens the first walk whose card has `status`. */
-export async function openWalkByStatus(page: Page, status: string): Promise<void> {
+/** From any tab, opens the first walk whose card matches `name`. */
+export async function openWalkJournal(page: Page, name = /Camino Francés/): Promise<void> {
   await selectTab(page, 'Journal');
-  await page
-    .getByRole('button', { name: new RegExp(`^${status}`) })
-    .first()
-    .click();
+  await page.getByRole('button', { name }).first().click();
 }

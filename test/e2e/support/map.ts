@@ -46,15 +46,6 @@ export async function fillShelterForm(page: Page, name: string): Promise<void> {
   await fillField(page, 'Name', name);
 }
 
-/** Cuts the browser's network too, so that nothing can be fetched behind the app's back. */
-export async function setAirplaneMode(page: Page, isEnabled: boolean): Promise<void> {
-  await page.context().setOffline(isEnabled);
-  await page.evaluate(
-    (isOnline) => window.vieira.services.connectivity.setOnline(isOnline),
-    !isEnabled,
-  );
-}
-
 export async function toggleFilters(page: Page, names: string[]): Promise<void> {
   for (const name of names) await page.getByRole('checkbox', { name }).click();
 }

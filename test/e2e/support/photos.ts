@@ -3,34 +3,30 @@ import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { drawLandscape } from '../../../dev/seed/drawLandscape';
 import { drawStamp } from '../../../dev/seed/drawStamp';
-import { findText, pressButton, selectTab } from './actions';
+import { findText, pickFiles, pressButton, selectTab } from './actions';
+import { openWalkJournal } from './journal';
 
 export function renderJpeg(svg: string): Promise<Buffer> {
   return sharp(Buffer.from(svg)).jpeg().toBuffer();
 }
 
 /** Presses the button that opens the picker, and picks one file for each of `contents`. */
-export async function pickFiles(
+export async function pickJpegFiles(
   page: Page,
   buttonName: string | RegExp,
   contents: Buffer[],
 ): Promise<void> {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, buttonName),
-  ]);
-  await fileChooser.setFiles(
-    contents.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
-  );
+  const files = contents.map((buffer, index) => ({
+    name: `${index}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer,
+  }));
+  await pickFiles(page, buttonName, files);
 }
 
 /** Starts on any tab, for an account whose one walk is on the Francés. */
 export async function openJournalSection(page: Page, section: 'Photos' | 'Stamps'): Promise<void> {
-  await selectTab(page, 'Journal');
-  await page
-    .getByRole('button', { name: /Camino Francés/ })
-    .first()
-    .click();
+  await openWalkJournal(page);
   await selectTab(page, section);
 }
 
@@ -41,7 +37,7 @@ export function findPhotoThumbnails(page: Page): Locator {
 /** Picks photos in the open "Add photos" sheet and waits until they are saved. */
 export async function chooseLibraryPhotos(page: Page, count = 1): Promise<void> {
   const contents = await Promise.all(range(count).map(drawLandscape).map(renderJpeg));
-  await pickFiles(page, /Choose from library/, contents);
+  await pickJpegFiles(page, /Choose from library/, contents);
   await expect(page.getByRole('dialog', { name: 'Add photos' })).toBeHidden();
 }
 
@@ -69,7 +65,7 @@ export async function deleteNewestPhoto(page: Page): Promise<void> {
 export async function addStampInJournal(page: Page): Promise<void> {
   await selectTab(page, 'Stamps');
   await pressButton(page, 'Add stamp');
-  await pickFiles(page, 'Camera', [await renderJpeg(drawStamp('Palas de Rei', 4))]);
+  await pickJpegFiles(page, 'Camera', [await renderJpeg(drawStamp('Palas de Rei', 4))]);
   await expect(page.getByRole('img', { name: 'Photo of the stamp' })).toBeVisible();
   await pressButton(page, 'Save stamp');
   await expect(findText(page, 'Stamp saved')).toBeVisible();

@@ -1,8 +1,8 @@
-import { range } from 'es-toolkit';
 import type { Coordinates } from '@vieira/core';
+import { range } from 'es-toolkit';
+import { SARRIA } from '../../../../dev/landmarks';
 import { createMapViewport, MAP_HEIGHT, MAP_WIDTH } from './mapViewport';
 
-const SARRIA: Coordinates = [-7.414, 42.777];
 const SANTIAGO: Coordinates = [-8.545, 42.881];
 
 it('centres a single point', () => {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { createWalkLeg, trackLegs } from '../../../../test/utils/generateFixes';
+import { createWalkLeg } from '../../../../test/utils/generateFixes';
+import { trackLegs } from '../../../../test/utils/runTracker';
 import { splitTrackSegments, type TrackPoint } from './locationFix';
 import { decodeTrack, encodeTrack } from './trackEncoding';
 

@@ -6,8 +6,8 @@ import {
   FIRST_FIX_TIMESTAMP,
   generateFixes,
   offsetFix,
-  trackBatches,
 } from '../../../../test/utils/generateFixes';
+import { trackBatches } from '../../../../test/utils/runTracker';
 import { DAY_MS, MINUTE_MS } from '../common';
 import type { LocationFix, TrackPoint } from './locationFix';
 import {

@@ -5,9 +5,8 @@ import {
   createWalkLeg,
   generateFixes,
   offsetFix,
-  trackBatches,
-  trackLegs,
 } from '../../../../test/utils/generateFixes';
+import { trackBatches, trackLegs } from '../../../../test/utils/runTracker';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../common';
 import type { LocationFix } from './locationFix';
 

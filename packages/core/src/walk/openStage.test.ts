@@ -1,3 +1,5 @@
+import { MADRID } from '../../../../dev/landmarks';
+import { getFrancesRoute } from '../../../../test/utils/francesRoute';
 import {
   createStopLeg,
   createWalkLeg,
@@ -5,13 +7,11 @@ import {
   generateFixes,
   type Leg,
 } from '../../../../test/utils/generateFixes';
-import { getFrancesRoute } from '../../../../test/utils/francesRoute';
 import { HOUR_MS, MINUTE_MS } from '../common';
 import type { Coordinates, RouteLine } from '../geometry';
 import { addStageFixes, closeStage, createOpenStage, hasLostSignal, pauseStage } from './openStage';
 
 const PORTOMARIN: Coordinates = [-7.6157, 42.8075];
-const MADRID: Coordinates = [-3.7, 40.42];
 const route = getFrancesRoute();
 const stage = createOpenStage(
   { id: 'stage', walkId: 'walk' },

@@ -1,4 +1,4 @@
-import { catalog } from '@vieira/catalog';
+import { getCatalogRoute } from '../../../../dev/seed/getCatalogRoute';
 import { getFrancesRoute, SARRIA_STAGE_ID } from '../../../../test/utils/francesRoute';
 import { getCompostelaEligibility } from './compostela';
 import {
@@ -26,7 +26,7 @@ it.each([
   ['portugues', 'Tui'],
   ['primitivo', 'Lugo'],
 ])('suggests starting the %s route in %s', (routeId, name) => {
-  expect(listPopularStarts(catalog.getRoute(routeId) ?? route)[1]).toMatchObject({ name });
+  expect(listPopularStarts(getCatalogRoute(routeId))[1]).toMatchObject({ name });
 });
 
 it('shortens the first and last stage of a section between villages', () => {

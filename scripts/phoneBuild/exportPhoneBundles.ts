@@ -1,9 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-
 import { sumBy, uniq } from 'es-toolkit';
 import * as z from 'zod';
-
 import { PROJECT_ROOT, runExpo } from './runExpo';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, '.cache/phone-bundles');

@@ -1,8 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
-import { EXPO_ENVIRONMENT } from './expoEnvironment';
+import { EXPO_ENVIRONMENT } from '../expoEnvironment';
 
-export const PROJECT_ROOT = path.resolve(__dirname, '..');
+export const PROJECT_ROOT = path.resolve(__dirname, '../..');
 
 /** Runs the Expo CLI offline in the project root and returns its standard output. */
 export function runExpo(args: string[]): string {

@@ -1,25 +1,6 @@
-import {
-  AppError,
-  getMediaFileId,
-  type FailureKind,
-  type MediaFile,
-  type MediaReference,
-} from '@vieira/core';
-import type { MediaStore } from '../../app/services/media/MediaStore';
+import { AppError, getMediaFileId, type MediaFile, type MediaReference } from '@vieira/core';
 import type { RecordBackend } from '../../app/services/records/RecordBackend';
-
-/** Adds `uploadFailure` to a media store. While it is set, uploads reject with that kind. */
-export function addUploadFailureControl<Store extends MediaStore>(mediaStore: Store) {
-  const controlledStore: Store & { uploadFailure: FailureKind | null } = {
-    ...mediaStore,
-    uploadFailure: null,
-    upload: (file: MediaFile) =>
-      controlledStore.uploadFailure
-        ? Promise.reject(new AppError(controlledStore.uploadFailure, 'Simulated upload failure'))
-        : mediaStore.upload(file),
-  };
-  return controlledStore;
-}
+import { addUploadFailureControl } from '../../dev/fakes/addUploadFailureControl';
 
 /** In-memory server that, like `firestore.rules`, accepts a file only for a live record. */
 export function createFakeMediaStore({ recordBackend }: { recordBackend: RecordBackend }) {
