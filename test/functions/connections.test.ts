@@ -133,6 +133,13 @@ describe('blocks', () => {
     expect(await listDocuments('connections')).toEqual([]);
   });
 
+  it('keeps a block when the unblock of an earlier one arrives late', async () => {
+    await setBlocked(anna, bruno, true);
+    const request = { userId: bruno.userId, isBlocked: false, blockedAt: 1 };
+    await callFunction(functions.setUserBlocked, anna.userId, request);
+    expect(await listHiddenIds()).toHaveLength(2);
+  });
+
   it('hides both users until neither blocks the other', async () => {
     await setBlocked(anna, bruno, true);
     await setBlocked(bruno, anna, true);

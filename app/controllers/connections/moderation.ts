@@ -33,9 +33,14 @@ export const setUserBlockedOperation = defineOperation({
   type: 'setUserBlocked',
   payloadSchema: blockChangeSchema,
   async send(session, { userId, isBlocked }) {
+    const knownBlock = blockCache
+      .getStore(session)
+      .getState()
+      .blocks.find(({ blockedUserId }) => blockedUserId === userId);
     await session.services.functionClient.callFunction(setUserBlockedCallable, {
       userId,
       isBlocked,
+      ...(!isBlocked && knownBlock && { blockedAt: knownBlock.createdAt }),
     });
     // The listeners may be late, and the change must not revert when it leaves the queue.
     if (isBlocked) {

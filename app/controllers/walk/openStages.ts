@@ -7,6 +7,7 @@ import { memoizePerOwner } from '../../stores/memoizePerOwner';
 import type { Session } from '../session/Session';
 
 const STAGE_KEY_PREFIX = 'openStages/';
+const CHUNK_KEY_PREFIX = 'trackChunks/';
 
 const storedStageSchema = openStageSchema
   .omit({ trackChunks: true })
@@ -46,7 +47,7 @@ export function findRecordingStage(session: Session): OpenStage | null {
 }
 
 function getChunkKeyPrefix(stageId: string): string {
-  return `trackChunks/${stageId}/`;
+  return `${CHUNK_KEY_PREFIX}${stageId}/`;
 }
 
 function setOpenStage(session: Session, walkId: string, stage: OpenStage | null): void {
@@ -66,6 +67,10 @@ export async function loadOpenStages(session: Session): Promise<void> {
     const trackChunks = await Promise.all(range(chunkCount).map(readChunk));
     setOpenStage(session, fields.walkId, { ...fields, trackChunks });
   }
+  // Completes an interrupted removal. An unreadable stage keeps its chunks.
+  if (storedStages.length === 0 && (await storage.countUnreadableValues()) === 0) {
+    await storage.removeValues(CHUNK_KEY_PREFIX);
+  }
 }
 
 /** Writes the new chunks, then the state that counts them, so that a crash leaves a valid stage. */
@@ -81,8 +86,9 @@ export async function saveOpenStage(session: Session, stage: OpenStage): Promise
   setOpenStage(session, stage.walkId, stage);
 }
 
+/** Removes the state before its chunks, so that a crash never leaves a stage without its track. */
 export async function removeOpenStage(session: Session, stage: OpenStage): Promise<void> {
-  await session.storage.removeValues(getChunkKeyPrefix(stage.id));
   await session.storage.removeValue(STAGE_KEY_PREFIX + stage.walkId);
+  await session.storage.removeValues(getChunkKeyPrefix(stage.id));
   setOpenStage(session, stage.walkId, null);
 }

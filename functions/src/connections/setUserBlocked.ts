@@ -22,9 +22,10 @@ function setMutuallyHidden(
 export async function setUserBlocked(
   services: Pick<FunctionServices, 'clock' | 'firestore'>,
   ownerId: string,
-  { userId: blockedUserId, isBlocked }: { userId: string; isBlocked: boolean },
+  request: { userId: string; isBlocked: boolean; blockedAt?: number },
 ): Promise<null> {
   const { clock, firestore } = services;
+  const { userId: blockedUserId, isBlocked, blockedAt = Infinity } = request;
   if (blockedUserId === ownerId) throw createRefusal('invalidRequest', 'userId is the caller');
 
   await firestore.runTransaction(async (transaction) => {
@@ -35,6 +36,9 @@ export async function setUserBlocked(
     );
 
     const reference = getBlockReference(firestore, ownerId, blockedUserId);
+    const currentBlock = await transaction.get(reference);
+    if (Number(currentBlock.get('createdAt')) > blockedAt) return;
+
     const { displayName } = blockedUser;
     const block: UserBlock = { ownerId, blockedUserId, displayName, createdAt: clock.getTime() };
     if (isBlocked) transaction.set(reference, block);

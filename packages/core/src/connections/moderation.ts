@@ -12,7 +12,12 @@ export type UserBlock = z.infer<typeof userBlockSchema>;
 
 export const setUserBlockedCallable = defineCallable(
   'setUserBlocked',
-  z.object({ userId: idSchema, isBlocked: z.boolean() }),
+  z.object({
+    userId: idSchema,
+    isBlocked: z.boolean(),
+    /** `createdAt` of the block to lift, so that a delayed request cannot lift a later one. */
+    blockedAt: timestampSchema.optional(),
+  }),
   z.null(),
 );
 
