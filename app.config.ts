@@ -3,6 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 import englishTexts from './app/i18n/native/en.json';
 import packageJson from './package.json';
 
+const environment: NodeJS.Dict<string> = process.env;
+
 const APPLICATION_ID = 'app.vieira';
 const NOTIFICATION_ICON = './app/assets/notification-icon.png';
 
@@ -48,7 +50,7 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(
     LANGUAGES.map((language) => [language, `./app/i18n/native/${language}.json`]),
   ),
-  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
+  extra: { eas: { projectId: environment.EAS_PROJECT_ID } },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
@@ -72,7 +74,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    googleServicesFile: environment.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './app/assets/adaptive-foreground.png',
       backgroundImage: './app/assets/adaptive-background.png',

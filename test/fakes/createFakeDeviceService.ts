@@ -16,6 +16,7 @@ export function createFakeDeviceService(languageTags = ['en-GB']): FakeDeviceSer
     copiedTexts: [],
     openedUrls: [],
     setForeground: (isForeground) => store.setState({ isForeground }),
+    getAppVersion: () => '1.0.0',
     getLanguageTags: () => languageTags,
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     subscribeToForeground(listener) {

@@ -4,7 +4,7 @@ import type { FakeConnectivity } from '../../dev/fakes/createFakeConnectivity';
 import type { Random } from './createRandom';
 
 export const DELIVERY_WEIGHTS = {
-  prompt: 25,
+  immediate: 25,
   /** The request times out and never reaches the server. */
   lostRequest: 1,
   /** The server applies the request, and the app sees a timeout. */
@@ -32,11 +32,11 @@ export function createUnreliableNetwork(random: Random, connectivity: FakeConnec
 
     if (!connectivity.store.getState().isOnline)
       throw new AppError('offline', 'Simulated signal loss');
-    const delivery = network.hasFaults ? random.drawWeightedKey(DELIVERY_WEIGHTS) : 'prompt';
+    const delivery = network.hasFaults ? random.drawWeightedKey(DELIVERY_WEIGHTS) : 'immediate';
     deliveries.push(delivery);
     const timeout = new AppError('timeout', `Simulated delivery "${delivery}"`);
     switch (delivery) {
-      case 'prompt':
+      case 'immediate':
         return send();
       case 'lostRequest':
         throw timeout;

@@ -36,7 +36,11 @@ export const test = baseTest.extend<Fixtures>({
       return page;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
+    for (const context of contexts) {
+      // Unloading closes the Firestore listeners, which would otherwise slow the emulator down.
+      await Promise.all(context.pages().map((page) => page.goto('about:blank')));
+      await context.close();
+    }
     expect(pageErrors).toEqual([]);
   },
 });
