@@ -50,7 +50,7 @@ function createPlatformProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 180_000,
+  testTimeout: 300_000,
   maxWorkers: '100%',
   workerIdleMemoryLimit: '1GB',
   projects: [

@@ -28,8 +28,6 @@ import { walkStage } from './walkStage';
 
 /** The walk lies in the past, because the rules refuse presence that is dated in the future. */
 const START_AGE_MS = 50 * DAY_MS;
-/** After a stream error, the Firestore SDK waits up to 90 seconds before it reconnects. */
-const LISTENER_TIMEOUT_MS = 2 * MINUTE_MS;
 
 const admin = getAdminClients();
 const route = getFrancesRoute();
@@ -77,10 +75,7 @@ async function completeSync(simulation: Simulation): Promise<Session> {
 
 async function restoreOnNewPhone(account: TestAccount) {
   const { session } = await startEmulatorSession(account);
-  await waitUntil(
-    () => getRestoreStore(session).getState().pendingCollections.length === 0,
-    LISTENER_TIMEOUT_MS,
-  );
+  await waitUntil(() => getRestoreStore(session).getState().pendingCollections.length === 0);
   return getPhoneRecords(session);
 }
 
@@ -90,7 +85,7 @@ async function readConversation(session: Session, pairId: string, messageCount: 
     const { messages, hasOlderMessages } = await loadHistory(session, pairId);
     if (hasOlderMessages) await fetchOlderMessages(session, pairId);
     return messages.length >= messageCount;
-  }, LISTENER_TIMEOUT_MS);
+  });
   return (await loadHistory(session, pairId)).messages.map(({ text }) => text);
 }
 

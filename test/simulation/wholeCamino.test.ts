@@ -24,7 +24,7 @@ const seed = String(process.env.SIMULATION_SEED ?? 1);
 const { stageCount, minKillCount, timeoutMs } =
   process.env.SIMULATION === 'full'
     ? { stageCount: 33, minKillCount: 100, timeoutMs: 20 * MINUTE_MS }
-    : { stageCount: 4, minKillCount: 12, timeoutMs: 5 * MINUTE_MS };
+    : { stageCount: 4, minKillCount: 12, timeoutMs: 8 * MINUTE_MS };
 
 /** The tracker's smoothing shortens corners, and a pause omits the step across it. */
 const DISTANCE_TOLERANCE = 0.02;

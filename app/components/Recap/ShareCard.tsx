@@ -28,7 +28,7 @@ export function ShareCard({ walk, stageLogs, summary }: ShareCardProps) {
   const segments = stageLogs.flatMap(getTrackOutline);
   const figures = [
     { value: formatKm(summary.km), label: t('totals.walked') },
-    { value: formatNumber(summary.dayCount), label: t('totals.days') },
+    { value: formatNumber(summary.dayCount), label: t('totals.days', { count: summary.dayCount }) },
     { value: formatMeters(summary.ascentM), label: t('totals.climbed') },
   ];
 

@@ -9,7 +9,10 @@ export function RouteOverview({ route }: { route: Route }) {
   const { language, formatKm, formatNumber } = useFormatter();
   const stats = [
     { value: formatKm(route.totalKm, route.isCustom ? 1 : 0), label: t('distance') },
-    { value: formatNumber(route.stageCount), label: t('sections.stages') },
+    {
+      value: formatNumber(route.stageCount),
+      label: t('stageUnit', { ns: 'common', count: route.stageCount }),
+    },
   ];
   if (route.hostelCount > 0) {
     stats.push({ value: formatNumber(route.hostelCount), label: t('sections.hostels') });

@@ -40,7 +40,10 @@ export function SectionPreview({ route, section }: { route: Route; section: Walk
         <StatRow
           stats={[
             { value: formatKm(totalKm), label: t('stats.distance') },
-            { value: formatNumber(stages.length), label: t('start.stages') },
+            {
+              value: formatNumber(stages.length),
+              label: t('stageUnit', { ns: 'common', count: stages.length }),
+            },
             { value: formatKm(totalKm / stages.length), label: t('start.dailyAverage') },
           ]}
         />

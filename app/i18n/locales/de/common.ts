@@ -79,4 +79,6 @@ export const common: typeof en.common = {
   nearVillage: 'Bei {{village}}',
   stageTitle: 'Etappe {{order}}',
   chooseRoute: 'Route wählen',
+  stageUnit_one: 'Etappe',
+  stageUnit_other: 'Etappen',
 };

@@ -43,9 +43,10 @@ export const journal: typeof en.journal = {
   totals: {
     walked: 'Gewandert',
     climbed: 'Aufstieg',
-    days: 'Tage',
     photos: 'Fotos',
     stamps: 'Stempel',
+    days_one: 'Tag',
+    days_other: 'Tage',
   },
   days: {
     rest: 'Ruhetag',

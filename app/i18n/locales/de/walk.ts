@@ -60,7 +60,6 @@ export const walk: typeof en.walk = {
     chooseEnd: 'Wo ist dein Ziel?',
     search: 'Orte suchen',
     noMatch: 'Auf diesem Abschnitt heißt kein Ort so.',
-    stages: 'Etappen',
     yourStages: 'Deine Etappen',
     stagesDetail: 'Beende jeden Tag, wo du willst',
     now: 'Jetzt starten',

@@ -77,4 +77,6 @@ export const common = {
   nearVillage: 'Near {{village}}',
   stageTitle: 'Stage {{order}}',
   chooseRoute: 'Choose a route',
+  stageUnit_one: 'Stage',
+  stageUnit_other: 'Stages',
 };

@@ -39,9 +39,10 @@ export const journal = {
   totals: {
     walked: 'Walked',
     climbed: 'Climbed',
-    days: 'Days',
     photos: 'Photos',
     stamps: 'Stamps',
+    days_one: 'Day',
+    days_other: 'Days',
   },
   days: {
     rest: 'Rest day',

@@ -55,7 +55,6 @@ export const walk = {
     chooseEnd: 'Where do you finish?',
     search: 'Search towns and villages',
     noMatch: 'No place on this part of the route has that name.',
-    stages: 'Stages',
     yourStages: 'Your stages',
     stagesDetail: 'End each day where you like',
     now: 'Start now',

@@ -79,4 +79,6 @@ export const common: typeof en.common = {
   nearVillage: 'Cerca de {{village}}',
   stageTitle: 'Etapa {{order}}',
   chooseRoute: 'Elegir una ruta',
+  stageUnit_one: 'Etapa',
+  stageUnit_other: 'Etapas',
 };

@@ -42,9 +42,10 @@ export const journal: typeof en.journal = {
   totals: {
     walked: 'Recorrido',
     climbed: 'Subida',
-    days: 'Días',
     photos: 'Fotos',
     stamps: 'Sellos',
+    days_one: 'Día',
+    days_other: 'Días',
   },
   days: {
     rest: 'Día de descanso',

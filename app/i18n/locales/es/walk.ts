@@ -58,7 +58,6 @@ export const walk: typeof en.walk = {
     chooseEnd: '¿Dónde terminas?',
     search: 'Buscar pueblos y ciudades',
     noMatch: 'Ningún lugar de este tramo se llama así.',
-    stages: 'Etapas',
     yourStages: 'Tus etapas',
     stagesDetail: 'Termina cada día donde quieras',
     now: 'Empezar ya',

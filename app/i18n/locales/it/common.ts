@@ -79,4 +79,6 @@ export const common: typeof en.common = {
   nearVillage: 'Vicino a {{village}}',
   stageTitle: 'Tappa {{order}}',
   chooseRoute: 'Scegli un percorso',
+  stageUnit_one: 'Tappa',
+  stageUnit_other: 'Tappe',
 };

@@ -41,9 +41,10 @@ export const journal: typeof en.journal = {
   totals: {
     walked: 'Percorsi',
     climbed: 'Salita',
-    days: 'Giorni',
     photos: 'Foto',
     stamps: 'Timbri',
+    days_one: 'Giorno',
+    days_other: 'Giorni',
   },
   days: {
     rest: 'Giorno di riposo',

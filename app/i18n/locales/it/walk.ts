@@ -60,7 +60,6 @@ export const walk: typeof en.walk = {
     chooseEnd: 'Dove arrivi?',
     search: 'Cerca città e paesi',
     noMatch: 'Nessuna località di questo tratto ha questo nome.',
-    stages: 'Tappe',
     yourStages: 'Le tue tappe',
     stagesDetail: 'Fermati ogni giorno dove vuoi',
     now: 'Parti ora',
