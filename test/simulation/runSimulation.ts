@@ -1,4 +1,4 @@
-import { DAY_MS, getDefaultSection, MINUTE_MS } from '@vieira/core';
+import { DAY_MS, getDefaultSection } from '@vieira/core';
 import {
   fetchOlderMessages,
   loadHistory,
